@@ -1,0 +1,114 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+
+const APP = 'apps/mobile/src';
+// A layer may import only the layers after it.
+const LAYERS = ['navigation', 'screens', 'components', 'hooks', 'providers', 'stores', 'device', 'storage', 'theme'];
+const TESTS = ['**/*.test.ts', 'apps/mobile/e2e/**'];
+
+const MISSING_ON_HERMES = 'Hermes, the engine on phones, does not have this.';
+const hermesProperties = [
+  ...['Segmenter', 'Locale', 'RelativeTimeFormat', 'ListFormat', 'DisplayNames'].map((property) => ({
+    object: 'Intl',
+    property,
+  })),
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  ...['toSorted', 'formatToParts'].map((property) => ({ property })),
+].map((rule) => ({ ...rule, message: MISSING_ON_HERMES }));
+
+const colourLiteral = {
+  selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
+  message: 'Colours live in theme/.',
+};
+const fixedSide = {
+  selector: 'Property[key.name=/^(margin|padding|border)(Left|Right)/]',
+  message: 'Use the Start and End properties, so that the layout follows right-to-left languages.',
+};
+
+export default defineConfig([
+  globalIgnores(['**/dist/', '**/.expo/', 'apps/mobile/{public,android,ios}/', '**/test-results/']),
+  expo,
+  {
+    rules: {
+      // tsc checks these, far faster.
+      'import/namespace': 'off',
+      'import/named': 'off',
+      'import/default': 'off',
+      'import/export': 'off',
+      'import/no-unresolved': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+    },
+  },
+  {
+    files: [`${APP}/**`, 'packages/shared/src/**'],
+    ignores: [...TESTS, '**/*.web.{ts,tsx}'],
+    rules: {
+      'no-restricted-properties': ['error', ...hermesProperties],
+      'no-restricted-globals': [
+        'error',
+        ...['crypto', 'WebAssembly'].map((name) => ({ name, message: MISSING_ON_HERMES })),
+        ...['fetch', 'XMLHttpRequest', 'WebSocket'].map((name) => ({
+          name,
+          message: 'The app has no network client.',
+        })),
+      ],
+    },
+  },
+  {
+    files: [`${APP}/**`],
+    ignores: [...TESTS, `${APP}/theme/**`],
+    rules: {
+      'no-restricted-syntax': ['error', colourLiteral, fixedSide],
+    },
+  },
+  ...LAYERS.map((layer, index) => ({
+    files: [`${APP}/${layer}/**`],
+    ignores: TESTS,
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        {
+          basePath: import.meta.dirname,
+          zones: ['App.tsx', ...LAYERS.slice(0, index)].map((above) => ({
+            target: `${APP}/${layer}`,
+            from: `${APP}/${above}`,
+            message: `Imports run one way: App → ${LAYERS.join(' → ')} → shared.`,
+          })),
+        },
+      ],
+    },
+  })),
+  {
+    files: ['packages/shared/src/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^(react|expo|@expo|@react|node:|@jobsite/)|/apps/',
+              message: 'Shared code uses no React, Expo, Node or app code.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['tools/**', '*.mjs', 'apps/mobile/*.{js,ts}', 'apps/mobile/plugins/**', ...TESTS],
+    languageOptions: { globals: { Buffer: 'readonly', __dirname: 'readonly' } },
+    // Playwright's fixtures call a function named `use`.
+    rules: { 'react-hooks/rules-of-hooks': 'off' },
+  },
+]);

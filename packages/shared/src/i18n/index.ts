@@ -1,0 +1,4 @@
+export * from './bidi';
+export * from './dates';
+export * from './languages';
+export * from './translate';

@@ -1,0 +1,35 @@
+import type { ArRoutes } from './ar.types';
+import type { CalculatorRoutes } from './calculator.types';
+import type { LibraryRoutes } from './library.types';
+import type { MeasurementRoutes } from './measurement.types';
+import type { PlanRoutes } from './plan.types';
+import type { SearchRoutes } from './search.types';
+import type { SensorRoutes } from './sensor.types';
+import type { SiteRecordRoutes } from './site-record.types';
+
+export const TOOL_GROUPS = ['measure', 'calculate', 'reference', 'plans', 'safety', 'learn'] as const;
+export type ToolGroup = (typeof TOOL_GROUPS)[number];
+
+type ShellRoutes = Record<'Home' | 'Settings' | 'LanguageChoice' | 'PinnedTools', undefined> & {
+  ToolGroup: { group: ToolGroup };
+};
+
+/** Every screen and its parameters. A browser keeps them in the address, so they are ids and never a person's text. */
+export type ScreenParams = ShellRoutes &
+  ArRoutes &
+  MeasurementRoutes &
+  SensorRoutes &
+  SearchRoutes &
+  LibraryRoutes &
+  CalculatorRoutes &
+  PlanRoutes &
+  SiteRecordRoutes;
+
+export type ScreenName = keyof ScreenParams;
+
+/** Where a tile, a search hit or a link leads. */
+export type Destination = {
+  [Name in ScreenName]: ScreenParams[Name] extends undefined
+    ? { screen: Name; params?: undefined }
+    : { screen: Name; params: ScreenParams[Name] };
+}[ScreenName];

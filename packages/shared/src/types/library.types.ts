@@ -1,0 +1,22 @@
+import * as v from 'valibot';
+import type { RecordKind } from './collection.types';
+import { idField, instantField } from './fields';
+
+// prettier-ignore
+export const REFERENCE_CATEGORIES = [
+  'screws', 'bits', 'wrenches', 'sockets', 'torque', 'wire', 'conduit', 'pipe', 'tools', 'safety',
+] as const;
+export type ReferenceCategory = (typeof REFERENCE_CATEGORIES)[number];
+export type ArticleKind = 'glossary' | 'tool' | 'guide';
+
+const favoriteSchema = v.object({ id: idField, refEntryId: v.string(), createdAt: instantField });
+export type StarredEntry = v.InferOutput<typeof favoriteSchema>;
+export const FAVORITES: RecordKind<StarredEntry> = { name: 'favorite', schema: favoriteSchema };
+
+export type LibraryRoutes = {
+  ReferenceTable: { category: ReferenceCategory };
+  Articles: { kind: ArticleKind };
+  /** A reference card or an article. */
+  LibraryEntry: { id: string };
+  Favorites: undefined;
+};

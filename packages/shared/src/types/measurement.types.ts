@@ -1,0 +1,45 @@
+import * as v from 'valibot';
+import { outlineSchema } from './ar.types';
+import type { RecordKind } from './collection.types';
+import { fileNameField, finiteField, idField, instantField } from './fields';
+
+const pictureSchema = v.object({
+  file: fileNameField,
+  width: finiteField,
+  height: finiteField,
+  /** Where each point of the outline lies, in the picture's pixels; null behind the camera. */
+  points: v.array(v.nullable(v.tuple([finiteField, finiteField]))),
+});
+
+const measurementSchema = v.object({
+  id: idField,
+  tool: v.picklist(['ar', 'level', 'plumb', 'protractor', 'slope', 'noise']),
+  /** May be empty: the tool's name then stands in. */
+  name: v.string(),
+  value: finiteField,
+  unit: v.picklist(['m', 'm2', 'deg', 'dBA']),
+  /** AR: each segment's length. Level: the X and Y angles. Noise: the lowest and the highest level. */
+  segments: v.array(finiteField),
+  note: v.string(),
+  /** In the value's unit. */
+  plusMinus: v.optional(finiteField),
+  /** The microphone clipped, so the truth is at least the value. */
+  atLeast: v.optional(v.boolean()),
+  /** Taken in the practice room, not in the world. */
+  practice: v.optional(v.boolean()),
+  outline: v.optional(outlineSchema),
+  picture: v.optional(pictureSchema),
+  createdAt: instantField,
+  updatedAt: instantField,
+});
+
+export type SavedMeasurement = v.InferOutput<typeof measurementSchema>;
+export type MeasurementPicture = v.InferOutput<typeof pictureSchema>;
+
+export const MEASUREMENTS: RecordKind<SavedMeasurement> = {
+  name: 'measurement',
+  schema: measurementSchema,
+  filesOf: ({ picture }) => (picture ? [picture.file] : []),
+};
+
+export type MeasurementRoutes = { Measurements: undefined; MeasurementDetail: { id: string } };

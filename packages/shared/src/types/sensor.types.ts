@@ -1,0 +1,1 @@
+export type SensorRoutes = Record<'Level' | 'Plumb' | 'Protractor' | 'Slope' | 'Flashlight' | 'Noise', undefined>;

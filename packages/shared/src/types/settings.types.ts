@@ -1,0 +1,51 @@
+import * as v from 'valibot';
+import type { RecordKind } from './collection.types';
+import { idField, instantField } from './fields';
+
+// prettier-ignore
+export const LANGUAGE_CODES = [
+  'en', 'es', 'pt', 'fr', 'de', 'it', 'nl', 'pl', 'ro', 'cs', 'tr', 'ru',
+  'uk', 'ar', 'fa', 'ur', 'hi', 'bn', 'id', 'vi', 'th', 'zh', 'ja', 'ko',
+] as const;
+export const THEME_NAMES = ['light', 'dark', 'highVisibility'] as const;
+export const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
+
+export type LanguageCode = (typeof LANGUAGE_CODES)[number];
+export type ThemeName = (typeof THEME_NAMES)[number];
+export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
+
+/** How figures are shown to one person. */
+export interface DisplayFormat {
+  /** A BCP 47 tag: the app's language with the phone's region. */
+  locale: string;
+  units: UnitSystem;
+}
+
+const settingsSchema = v.object({
+  id: v.literal('settings'),
+  language: v.picklist(LANGUAGE_CODES),
+  theme: v.picklist(THEME_NAMES),
+  units: v.picklist(UNIT_SYSTEMS),
+  textScale: v.pipe(v.number(), v.minValue(1), v.maxValue(1.6)),
+  pinnedToolIds: v.array(v.string()),
+});
+export type OwnerSettings = v.InferOutput<typeof settingsSchema>;
+export const SETTINGS: RecordKind<OwnerSettings> = { name: 'settings', schema: settingsSchema };
+
+const historySchema = v.object({
+  id: idField,
+  kind: v.picklist(['tool', 'reference', 'search']),
+  refId: v.string(),
+  label: v.string(),
+  openedAt: instantField,
+});
+export type OpenedItem = v.InferOutput<typeof historySchema>;
+export const HISTORY: RecordKind<OpenedItem> = { name: 'history', schema: historySchema };
+
+const keptValueSchema = v.object({ id: idField, value: v.unknown() });
+/** A value under a well-known id. Its reader checks its shape. */
+export type KeptValue = v.InferOutput<typeof keptValueSchema>;
+/** What belongs to this phone, such as a calibration or a consent. Not exported; kept by "Delete all data". */
+export const PHONE_VALUES: RecordKind<KeptValue> = { name: 'phone', schema: keptValueSchema };
+/** Unsaved work that must outlive a killed app. Not exported; wiped by "Delete all data". */
+export const DRAFTS: RecordKind<KeptValue> = { name: 'draft', schema: keptValueSchema };

@@ -1,0 +1,8 @@
+import type { RecordKind } from './collection.types';
+
+export const SITE_RECORD_KINDS: RecordKind[] = [];
+
+export type SiteRecordRoutes = {
+  Checklists: undefined;
+  Reports: undefined;
+};

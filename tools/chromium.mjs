@@ -1,0 +1,20 @@
+// Finds the browser that tests and benchmarks drive. Run on its own, it says how to get one if there is none.
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
+const onPath = NAMES.flatMap((name) => (process.env.PATH ?? '').split(delimiter).map((folder) => join(folder, name)));
+
+export const CHROMIUM = {
+  executablePath: (process.env.CHROMIUM ? [process.env.CHROMIUM] : onPath).find((path) => existsSync(path)),
+  args: ['--disable-quic', '--use-angle=swiftshader', '--enable-unsafe-swiftshader'],
+};
+
+if (!CHROMIUM.executablePath) {
+  console.error(
+    'Browser tests need Chromium, and none was found.\n' +
+      'On Debian: sudo apt-get install chromium\n' +
+      'Elsewhere: install Chromium or Chrome, and set CHROMIUM to the path of its program.',
+  );
+  process.exit(1);
+}
