@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import type { RecordKind } from './collection.types';
 import { idField, instantField } from './fields';
+import type { ReferenceCategory } from './library.types';
 
 const querySchema = v.object({
   id: idField,
@@ -11,5 +12,19 @@ const querySchema = v.object({
 });
 export type PastQuery = v.InferOutput<typeof querySchema>;
 export const PAST_QUERIES: RecordKind<PastQuery> = { name: 'query', schema: querySchema };
+
+// prettier-ignore
+export const RESULT_TYPES = [
+  'tool', 'encyclopedia', 'reference', 'glossary', 'guide',
+  'checklist', 'report', 'plan', 'measurement', 'calculation', 'shift',
+] as const;
+/** The group that a result is listed under. */
+export type ResultType = (typeof RESULT_TYPES)[number];
+
+/** One type of result or, for reference cards, one category. */
+export interface SearchScope {
+  type: ResultType;
+  category?: ReferenceCategory;
+}
 
 export type SearchRoutes = { Search: undefined };

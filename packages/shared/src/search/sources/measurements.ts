@@ -1,0 +1,3 @@
+import type { RecordSource } from '../source';
+
+export const MEASUREMENT_SOURCES: RecordSource[] = [];
