@@ -1,0 +1,25 @@
+import { putRecord, type RecordChange, type RecordStore } from '../records';
+import { SITE_REPORTS, type SiteReport } from '../types';
+
+export type ReportLinkField = 'measurementIds' | 'checklistRunIds';
+
+export interface ReportUnlinking {
+  /** To be named when the person is asked to confirm. */
+  reports: SiteReport[];
+  /** To be committed together with the removal. */
+  changes: RecordChange[];
+}
+
+/** What deleting a measurement or a run does to the reports that link it. A final report stays final. */
+export async function unlinkFromReports(
+  store: RecordStore,
+  field: ReportLinkField,
+  id: string,
+): Promise<ReportUnlinking> {
+  const reports = (await store.list(SITE_REPORTS)).records.filter((report) => report[field].includes(id));
+  const updatedAt = new Date().toISOString();
+  const changes = reports.map((report) =>
+    putRecord(SITE_REPORTS, { ...report, [field]: report[field].filter((linked) => linked !== id), updatedAt }),
+  );
+  return { reports, changes };
+}
