@@ -1,10 +1,31 @@
 import * as v from 'valibot';
 import { finiteField } from './fields';
 
+export const MEASURE_MODES = ['length', 'area', 'height', 'square'] as const;
+export type MeasureMode = (typeof MEASURE_MODES)[number];
+
+/** The most points that one outline holds. */
+export const MAX_OUTLINE_POINTS = 200;
+
+const vectorField = v.pipe(v.tuple([finiteField, finiteField, finiteField]), v.readonly());
+
+const pointSchema = v.object({
+  /** Metres, Y up along gravity, with any tape correction applied. */
+  p: vectorField,
+  /** Where it was aimed, if a plumb, level or right-angle snap then moved it. Angles and slopes are judged from this. */
+  aimed: v.optional(vectorField),
+  /** Independent ways in which the point may be off, each one standard deviation long. */
+  errors: v.pipe(v.array(vectorField), v.maxLength(8)),
+});
+export type OutlinePoint = v.InferOutput<typeof pointSchema>;
+
 /** What was measured in AR, free of any session: enough to work out every figure and its ± again. */
 export const outlineSchema = v.object({
-  points: v.array(v.object({ p: v.tuple([finiteField, finiteField, finiteField]) })),
+  mode: v.picklist(MEASURE_MODES),
+  points: v.pipe(v.array(pointSchema), v.maxLength(MAX_OUTLINE_POINTS)),
   closed: v.boolean(),
+  /** Present once checked against a tape: the share of each length that is still in doubt. */
+  tapeShare: v.optional(v.pipe(finiteField, v.minValue(0))),
 });
 export type Outline = v.InferOutput<typeof outlineSchema>;
 

@@ -1,0 +1,49 @@
+import type { Vec3 } from '../ports';
+import type { OutlinePoint } from '../types';
+import { add, distance, dot, normalize, subtract } from './geometry';
+
+/** A value, and how far the truth may lie to either side of it. */
+export interface Figure {
+  value: number;
+  plusMinus: number;
+}
+
+/** The tracker's own scale is assumed to be this far off, until a tape says otherwise. No filter removes it. */
+export const UNCHECKED_SHARE = 0.02;
+/** Metres allowed on every length for what nothing here models. */
+export const LEAST_DOUBT = 0.01;
+/** A ± is two standard deviations: about 19 times in 20. */
+export const COVERAGE = 2;
+
+/** The variance that a point gives to a figure which changes by `gradient` for each metre that the point moves. */
+export function varianceAlong(point: OutlinePoint, gradient: Vec3): number {
+  let sum = 0;
+  for (const error of point.errors) sum += dot(error, gradient) ** 2;
+  return sum;
+}
+
+/** The variance of any figure of a few points, found by moving each point by each of its errors. */
+export function varianceOf(points: readonly OutlinePoint[], figure: (places: Vec3[]) => number): number {
+  const places = points.map(({ p }) => p);
+  const value = figure(places);
+  let sum = 0;
+  points.forEach(({ p, errors }, moved) => {
+    for (const error of errors) {
+      sum += (figure(places.map((place, index) => (index === moved ? add(p, error) : place))) - value) ** 2;
+    }
+  });
+  return sum;
+}
+
+export function lengthFigure(value: number, variance: number, share: number): Figure {
+  return { value, plusMinus: LEAST_DOUBT + Math.hypot(COVERAGE * Math.sqrt(variance), share * value) };
+}
+
+export function varianceBetween(a: OutlinePoint, b: OutlinePoint): number {
+  const direction = normalize(subtract(b.p, a.p));
+  return varianceAlong(a, direction) + varianceAlong(b, direction);
+}
+
+export function lengthBetween(a: OutlinePoint, b: OutlinePoint, share: number): Figure {
+  return lengthFigure(distance(a.p, b.p), varianceBetween(a, b), share);
+}
