@@ -1,0 +1,6 @@
+export * from './fake-ar-session';
+export * from './fake-camera-permission';
+export * from './overlay-marks';
+export * from './plane-hits';
+export * from './reporter';
+export * from './watched';
