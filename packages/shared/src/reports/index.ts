@@ -1,1 +1,2 @@
 export * from './report-links';
+export * from './report-rules';

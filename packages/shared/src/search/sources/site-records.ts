@@ -1,5 +1,48 @@
-import type { BundledSource, RecordSource } from '../source';
+import { builtInNameKey, builtInTemplates, momentOfRun } from '../../checklists';
+import { CHECK_RUNS, CHECK_TEMPLATES, SITE_REPORTS, type SiteCheck } from '../../types';
+import { recordSource, type BundledSource, type RecordSource } from '../source';
 
-export const SITE_RECORD_SOURCES: RecordSource[] = [];
+const lines = (...texts: string[]): string => texts.filter((text) => text !== '').join('\n');
+const textsOf = (items: readonly SiteCheck[]): string[] => items.map(({ text }) => text);
 
-export const builtInChecklistEntries: BundledSource = () => [];
+export const SITE_RECORD_SOURCES: RecordSource[] = [
+  recordSource({
+    kind: CHECK_TEMPLATES,
+    type: 'checklist',
+    describe: ({ id, name, items }) => ({
+      title: name,
+      body: lines(...textsOf(items)),
+      destination: { screen: 'CheckTemplate', params: { id } },
+    }),
+  }),
+  recordSource({
+    kind: CHECK_RUNS,
+    type: 'checklist',
+    describe: (run) => ({
+      title: run.name,
+      body: lines(run.job, ...run.answers.map(({ note }) => note), ...textsOf(run.items)),
+      label: builtInNameKey(run.templateId),
+      date: momentOfRun(run),
+      destination: { screen: 'CheckRun', params: { id: run.id } },
+    }),
+  }),
+  recordSource({
+    kind: SITE_REPORTS,
+    type: 'report',
+    describe: ({ id, title, job, weather, body, date, updatedAt }) => ({
+      title,
+      body: lines(job, weather, body),
+      date: date ?? updatedAt,
+      destination: { screen: 'ReportForm', params: { id } },
+    }),
+  }),
+];
+
+export const builtInChecklistEntries: BundledSource = (t) =>
+  builtInTemplates(t).map(({ id, name, items }) => ({
+    id,
+    type: 'checklist',
+    title: name,
+    body: lines(...textsOf(items)),
+    destination: { screen: 'CheckTemplate', params: { id } },
+  }));

@@ -1,0 +1,111 @@
+import { describe, expect, it } from 'vitest';
+import { fakePhone } from '../archive/fake-owner-data';
+import { loadTranslate } from '../i18n';
+import { putRecord } from '../records';
+import { CHECK_RUNS, type CheckTemplate } from '../types';
+import {
+  answerTo,
+  blankTemplate,
+  builtInTemplates,
+  raiseCheck,
+  RunRecorder,
+  startRun,
+  tallyRun,
+  templateProblems,
+  tidyTemplate,
+  withAnswer,
+} from '.';
+
+const TEMPLATE: CheckTemplate = {
+  ...blankTemplate('t'),
+  name: 'Hoist',
+  items: [
+    { id: 'a', text: 'Chain', required: true },
+    { id: 'b', text: 'Hook', required: true },
+    { id: 'c', text: 'Paint', required: false },
+  ],
+};
+
+async function recording() {
+  const phone = fakePhone();
+  const run = startRun(TEMPLATE, 'run');
+  await phone.records.commit([putRecord(CHECK_RUNS, run)]);
+  const stored = async () => (await phone.restart().records.get(CHECK_RUNS, 'run'))!;
+  return { phone, stored, recorder: new RunRecorder(phone.records, phone.files, run) };
+}
+
+describe('templates', () => {
+  it('ships eight, each with a string for every check', async () => {
+    const templates = builtInTemplates(await loadTranslate('en'));
+    const texts = templates.flatMap(({ name, items }) => [name, ...items.map(({ text }) => text)]);
+    expect(templates).toHaveLength(8);
+    expect(new Set(texts).size).toBe(72);
+    expect(texts.filter((text) => text.startsWith('builtInCheck'))).toEqual([]);
+  });
+
+  it('needs a name and one check, and drops blank rows', () => {
+    expect(templateProblems({ ...blankTemplate('t'), name: ' \n' })).toEqual(['name', 'items']);
+    const padded = { ...TEMPLATE, builtIn: true, items: [...TEMPLATE.items, { id: 'd', text: ' ', required: true }] };
+    expect(templateProblems(padded)).toEqual([]);
+    expect(tidyTemplate(padded)).toMatchObject({ builtIn: false, items: TEMPLATE.items });
+  });
+
+  it('moves a check up, but not past the top', () => {
+    expect(raiseCheck(TEMPLATE.items, 2).map(({ id }) => id)).toEqual(['a', 'c', 'b']);
+    expect(raiseCheck(TEMPLATE.items, 0)).toEqual(TEMPLATE.items);
+  });
+});
+
+describe('a run', () => {
+  it('can be completed once every required check has an answer, n/a included', () => {
+    const one = withAnswer(startRun(TEMPLATE, 'run'), 'a', { result: 'pass' });
+    expect(tallyRun(one)).toMatchObject({ canComplete: false, requiredLeft: 1, verdict: 'inProgress' });
+    expect(tallyRun(withAnswer(one, 'b', { note: 'Later' })).canComplete).toBe(false);
+    expect(tallyRun(withAnswer(one, 'b', { result: 'na' }))).toMatchObject({ canComplete: true, answered: 2 });
+  });
+
+  it('has issues if even an optional check fails', () => {
+    expect(tallyRun(withAnswer(startRun(TEMPLATE, 'run'), 'c', { result: 'fail' })).verdict).toBe('issuesFound');
+  });
+
+  it('saves quick changes without losing one, and is read-only from the moment it is completed', async () => {
+    const { recorder, stored } = await recording();
+    void recorder.complete();
+    void recorder.answer('a', { result: 'pass' });
+    void recorder.answer('b', { result: 'pass', note: 'New latch' });
+    void recorder.setJob('Dock 4');
+    void recorder.complete();
+    await recorder.answer('a', { result: 'fail' });
+    const run = await stored();
+    expect(run).toMatchObject({ status: 'completed', job: 'Dock 4', completedAt: run.updatedAt });
+    expect(tallyRun(run)).toMatchObject({ pass: 2, verdict: 'noIssues', canComplete: false });
+    expect(recorder.snapshot().run).toEqual(run);
+  });
+
+  it('keeps an answer on screen, and the earlier photo on disk, until a full disk lets it save', async () => {
+    const { recorder, stored, phone } = await recording();
+    for (const name of ['old.jpg', 'new.jpg']) await phone.files.write(name, new Uint8Array(1));
+    await recorder.answer('a', { photoFile: 'old.jpg' });
+    phone.disk.writesLeft = 0;
+    await recorder.answer('a', { photoFile: 'new.jpg' });
+    expect(recorder.snapshot().failure).toBe('full');
+    expect(answerTo(await stored(), 'a').photoFile).toBe('old.jpg');
+    expect(await phone.files.list()).toHaveLength(2);
+
+    phone.disk.writesLeft = Infinity;
+    await recorder.retry();
+    expect(recorder.snapshot().failure).toBeNull();
+    expect(await phone.files.list()).toEqual([{ name: 'new.jpg', size: 1 }]);
+  });
+
+  it('stays open if completing it cannot be written', async () => {
+    const { recorder, stored, phone } = await recording();
+    for (const id of ['a', 'b']) await recorder.answer(id, { result: 'pass' });
+    phone.disk.writesLeft = 0;
+    await recorder.complete();
+    expect(recorder.snapshot()).toMatchObject({ failure: 'full', run: { status: 'in_progress' } });
+    phone.disk.writesLeft = Infinity;
+    await recorder.complete();
+    expect((await stored()).status).toBe('completed');
+  });
+});

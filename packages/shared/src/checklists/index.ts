@@ -1,0 +1,4 @@
+export * from './built-in-templates';
+export * from './run-recorder';
+export * from './run-rules';
+export * from './template-rules';
