@@ -1,0 +1,3 @@
+export * from './instrument';
+export * from './phone-value';
+export * from './watchdog';

@@ -1,0 +1,13 @@
+import type { UpVector } from '../types';
+import { DEGREES } from './vector';
+
+/** Both report g on the same axes, but iOS points at the ground and Android at the sky. */
+export function upFromAccelerometer({ x, y, z }: UpVector, platform: 'ios' | 'android'): UpVector {
+  return platform === 'ios' ? { x: -x, y: -y, z: -z } : { x, y, z };
+}
+
+/** From a browser's `deviceorientation` angles, in degrees. */
+export function upFromOrientation(beta: number, gamma: number): UpVector {
+  const [pitch, roll] = [beta / DEGREES, gamma / DEGREES];
+  return { x: -Math.cos(pitch) * Math.sin(roll), y: Math.sin(pitch), z: Math.cos(pitch) * Math.cos(roll) };
+}

@@ -1,0 +1,158 @@
+import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { FakeDisk, memoryKeyValues } from '../fakes';
+import { putRecord, RecordStore } from '../records';
+import { SILENCE_LIMIT_MS } from '../sensing';
+import { PHONE_VALUES, type UpVector } from '../types';
+import { FakeMotion } from './fake-motion';
+import { upFromOrientation as pose } from './platform-axes';
+import type { TiltTool } from './readings';
+import { TiltMeter } from './tilt-meter';
+
+beforeEach(() => void vi.useFakeTimers());
+afterEach(() => void vi.useRealTimers());
+
+async function started(tool: TiltTool, store = new RecordStore(memoryKeyValues()), motion = new FakeMotion()) {
+  const meter = new TiltMeter(tool, motion, store);
+  meter.start();
+  await vi.advanceTimersByTimeAsync(0);
+  const angleAt = (up: UpVector) => (motion.play(up), meter.getState().reading?.angle);
+  const zeroAt = (up: UpVector) => {
+    motion.play(up);
+    const done = meter.calibrate();
+    motion.play(up);
+    return done;
+  };
+  return { meter, motion, store, angleAt, zeroAt };
+}
+
+describe('calibration', () => {
+  it('is kept for one stance of one tool, until it is reset', async () => {
+    const { store, zeroAt } = await started('level');
+    expect(await zeroAt(pose(2, 0))).toBe(true);
+
+    const { meter, angleAt } = await started('level', store);
+    expect(angleAt(pose(87, -90))).toBeCloseTo(3);
+    expect(meter.getState().zeroed).toBe(false);
+    expect(angleAt(pose(2, 0))).toBeCloseTo(0);
+    expect(meter.getState().zeroed).toBe(true);
+    expect((await started('slope', store)).angleAt(pose(2, 0))).toBeCloseTo(2);
+
+    await meter.resetZero();
+    expect(angleAt(pose(2, 0))).toBeCloseTo(2);
+    expect((await started('level', store)).angleAt(pose(2, 0))).toBeCloseTo(2);
+  });
+
+  it('is refused while the phone moves', async () => {
+    const { meter, motion, angleAt } = await started('level');
+    const rocking = (time: number) => pose(5 + 2 * Math.sin(2 * Math.PI * time), 0);
+    motion.play(rocking, 1);
+    const done = meter.calibrate();
+    motion.play(rocking, 3);
+    expect(await done).toBe(false);
+    expect(angleAt(pose(5, 0))).toBeCloseTo(5);
+    expect(meter.getState()).toMatchObject({ calibration: 'refused', zeroed: false });
+  });
+
+  it('waits out the jolt of the tap', async () => {
+    const { meter, motion, angleAt } = await started('level');
+    motion.play(pose(1, 0));
+    motion.play(pose(4, 0), 0.1);
+    const done = meter.calibrate();
+    motion.play(pose(1, 0));
+    expect(await done).toBe(true);
+    expect(angleAt(pose(1, 0))).toBeLessThan(0.05);
+  });
+
+  it('changes nothing on a full disk', async () => {
+    const disk = new FakeDisk();
+    const { angleAt, zeroAt } = await started('level', new RecordStore(memoryKeyValues(disk)));
+    disk.writesLeft = 0;
+    await expect(zeroAt(pose(2, 0))).rejects.toThrow();
+    expect(angleAt(pose(2, 0))).toBeCloseTo(2);
+  });
+
+  it.each([{ back: { x: null, y: 0, z: 1 } }, { back: { x: 0, y: 0, z: 0 } }, 'text'])('ignores %j', async (value) => {
+    const store = new RecordStore(memoryKeyValues());
+    await store.commit([putRecord(PHONE_VALUES, { id: 'zeros.level', value })]);
+    expect((await started('level', store)).angleAt(pose(2, 0))).toBeCloseTo(2);
+  });
+
+  it("keeps the protractor's first line through a change of stance, but not for the next job", async () => {
+    const { store, angleAt, zeroAt } = await started('protractor');
+    await zeroAt(pose(80, -90));
+    expect(angleAt(pose(-40, -90))).toBeCloseTo(120);
+    expect((await started('protractor', store)).angleAt(pose(80, -90))).toBeCloseTo(10);
+  });
+});
+
+describe('a reading', () => {
+  it('stays while held, and is saved as shown', async () => {
+    const { meter, angleAt } = await started('level');
+    angleAt(pose(0, -2));
+    meter.toggleHold();
+    expect(angleAt(pose(9, 0))).toBeCloseTo(2);
+    const two = expect.closeTo(2);
+    expect(meter.taken()).toEqual({ tool: 'level', unit: 'deg', value: two, segments: [two, expect.closeTo(0)] });
+    meter.toggleHold();
+    expect(angleAt(pose(9, 0))).toBeCloseTo(9);
+  });
+
+  it('reaches the drawing at every sample and the figures far less often', async () => {
+    const { meter, motion } = await started('slope');
+    const [frames, figures] = [vi.fn(), vi.fn()];
+    meter.frames.add(frames);
+    meter.subscribe(figures);
+    motion.play((time) => pose(time, 0), 1, 100);
+    expect(frames).toHaveBeenCalledTimes(100);
+    expect(figures.mock.calls.length).toBeLessThan(10);
+  });
+
+  it('buzzes once on coming level, and again only after really leaving', async () => {
+    const { meter, motion } = await started('level');
+    const buzz = vi.fn();
+    meter.cameTrue.add(buzz);
+    motion.play(pose(3, 0));
+    expect(buzz).toHaveBeenCalledTimes(0);
+    for (const wobble of [0, 0.3, 0, 0.4, 0]) motion.play(pose(wobble, 0));
+    motion.play(pose(3, 0), 0.06);
+    motion.play(pose(0, 0));
+    expect(buzz).toHaveBeenCalledTimes(1);
+    for (const tilt of [3, 0]) motion.play(pose(tilt, 0));
+    expect(buzz).toHaveBeenCalledTimes(2);
+  });
+
+  it('is withheld, with a reason, from a protractor that lies flat', async () => {
+    const { meter, angleAt } = await started('protractor');
+    expect(angleAt(pose(0, 0))).toBeUndefined();
+    expect(meter.getState().problem).toBe('pose');
+    expect(meter.taken()).toBeNull();
+  });
+});
+
+describe('the sensor', () => {
+  it.each(['denied', 'unsupported'] as const)('stays %s, and is not later called silent', async (problem) => {
+    const { meter } = await started('level', undefined, new FakeMotion(problem));
+    await vi.advanceTimersByTimeAsync(2 * SILENCE_LIMIT_MS);
+    expect(meter.getState()).toMatchObject({ problem, reading: null });
+  });
+
+  it('loses its reading when it goes quiet or sends nonsense, and recovers', async () => {
+    const { meter, motion, angleAt } = await started('level');
+    angleAt(pose(2, 0));
+    await vi.advanceTimersByTimeAsync(SILENCE_LIMIT_MS - 1);
+    motion.play({ x: NaN, y: 0, z: 0 });
+    await vi.advanceTimersByTimeAsync(1);
+    expect(meter.getState()).toMatchObject({ problem: 'silent', reading: null });
+    expect(angleAt(pose(4, 0))).toBeCloseTo(4);
+    expect(meter.getState().problem).toBeNull();
+  });
+
+  it('is let go on stopping, which also ends a calibration', async () => {
+    const { meter, motion } = await started('level');
+    motion.play(pose(2, 0), 0.1);
+    const done = meter.calibrate();
+    meter.stop();
+    expect(await done).toBe(false);
+    expect([motion.watchers, vi.getTimerCount(), meter.getState().reading]).toEqual([0, 0, null]);
+  });
+});
