@@ -1,0 +1,100 @@
+import type { PlanMark, PlanPage, PlanPoint, SavedMeasurement } from '../types';
+import { borderOf, boundsOf, halfway, linesMeet, overlaps, spanOf, type Extent } from './geometry';
+import { layOutLabel, type PlanLabel } from './label';
+
+/** A mark before it has a place in the plan. */
+export type MarkSketch = Pick<PlanMark, 'type' | 'points' | 'color' | 'size' | 'text' | 'measurement'>;
+
+/** The words of labels, in the person's language and units. */
+export interface LabelWording {
+  length(metres: number): string;
+  measurement(saved: SavedMeasurement): string;
+  noScale: string;
+}
+
+/** What a mark looks like, in page units. The screen, the eraser and the export all work from this. */
+export interface MarkFigure {
+  color: string;
+  lineWidth: number;
+  lines: PlanPoint[][];
+  label: PlanLabel | null;
+}
+
+// In screen points at the zoom that the mark was drawn at.
+const LINE_WIDTH = 2.5;
+const FONT_SIZE = 14;
+const ARROW_HEAD = 14;
+const END_TICK = 7;
+const LEADER = 16;
+
+function wordsOf({ type, points, text, measurement }: MarkSketch, page: PlanPage, wording: LabelWording): string {
+  if (measurement) return wording.measurement(measurement);
+  if (type !== 'measure') return text ?? '';
+  if (page.metresPerUnit === null) return wording.noScale;
+  return wording.length(spanOf(points[0], points[points.length - 1]) * page.metresPerUnit);
+}
+
+function stepFrom({ x, y }: PlanPoint, angle: number, length: number): PlanPoint {
+  return { x: x + Math.cos(angle) * length, y: y + Math.sin(angle) * length };
+}
+
+export function figureOf(mark: MarkSketch, page: PlanPage, wording: LabelWording): MarkFigure {
+  const { points, size, color } = mark;
+  const [from, to] = [points[0], points[points.length - 1]];
+  const angle = Math.atan2(to.y - from.y, to.x - from.x);
+  const figure = (lines: PlanPoint[][], centreFor?: (box: Extent) => PlanPoint): MarkFigure => ({
+    color,
+    lineWidth: LINE_WIDTH * size,
+    lines,
+    label: centreFor ? layOutLabel(wordsOf(mark, page, wording), FONT_SIZE * size, page, centreFor) : null,
+  });
+  const head = (tip: PlanPoint, heading: number, length: number): PlanPoint[] => [
+    stepFrom(tip, heading + 0.45, -length),
+    tip,
+    stepFrom(tip, heading - 0.45, -length),
+  ];
+
+  if (mark.measurement) {
+    const way = from.y < page.height / 2 ? 1 : -1;
+    const foot = { x: from.x, y: from.y + way * LEADER * size };
+    const centreFor = (box: Extent): PlanPoint => ({ x: foot.x, y: foot.y + (way * box.height) / 2 });
+    return figure([[foot, from], head(from, (-way * Math.PI) / 2, END_TICK * size)], centreFor);
+  }
+  switch (mark.type) {
+    case 'pen':
+    case 'line':
+      return figure([points]);
+    case 'arrow':
+      return figure([points, head(to, angle, Math.min(ARROW_HEAD * size, spanOf(from, to)))]);
+    case 'rect':
+      return figure([borderOf(boundsOf(points))]);
+    case 'text':
+      return figure([], () => from);
+    case 'measure': {
+      const upward = angle + (Math.cos(angle) >= 0 ? -Math.PI / 2 : Math.PI / 2);
+      const tick = (end: PlanPoint): PlanPoint[] =>
+        [1, -1].map((side) => stepFrom(end, upward, side * END_TICK * size));
+      // Beside the line, so that the label never hides a short one.
+      return figure([points, tick(from), tick(to)], ({ width, height }) => {
+        const clearance = Math.abs(Math.cos(upward) * width) / 2 + Math.abs(Math.sin(upward) * height) / 2;
+        return stepFrom(halfway(from, to), upward, clearance + (END_TICK + LINE_WIDTH) * size);
+      });
+    }
+  }
+}
+
+/** Whether a finger's trail passes within `reach` of a figure's ink or label. */
+export function figureTouched(figure: MarkFigure, trail: readonly PlanPoint[], reach: number): boolean {
+  const { label } = figure;
+  const margin = reach + figure.lineWidth / 2;
+  const swept = boundsOf(trail, margin);
+  const lines = label ? [...figure.lines, borderOf(label)] : figure.lines;
+  if (label && overlaps(label, boundsOf([trail[0]]))) return true;
+  return lines.some((line) => overlaps(swept, boundsOf(line)) && linesMeet(line, trail, margin));
+}
+
+/** SVG path data. A lone point becomes a hair of a line, which round caps draw as a dot. */
+export function pathOf(lines: readonly (readonly PlanPoint[])[]): string {
+  const pair = ({ x, y }: PlanPoint): string => `${+x.toFixed(3)} ${+y.toFixed(3)}`;
+  return lines.map((line) => `M${line.map(pair).join('L')}${line.length === 1 ? 'l0.001 0' : ''}`).join('');
+}

@@ -1,0 +1,19 @@
+import type { PageCropper } from './pdf-pages';
+
+export * from './export-plan';
+export * from './figure';
+export * from './geometry';
+export * from './import-plan';
+export * from './import-refusal';
+export * from './label';
+export * from './layers';
+export * from './plan-editor';
+export * from './plan-records';
+export * from './ports';
+export * from './strokes';
+export * from './touch-tracker';
+export * from './viewport';
+
+export async function loadCropper(pdf: Uint8Array): Promise<PageCropper> {
+  return (await import('./pdf-pages')).openCropper(pdf);
+}

@@ -1,0 +1,80 @@
+// pdf-lib is large: reach this module only through import().
+import {
+  concatTransformationMatrix,
+  LineCapStyle,
+  LineJoinStyle,
+  popGraphicsState,
+  pushGraphicsState,
+  rgb,
+  setLineJoin,
+  StandardFonts,
+  type PDFImage,
+  type PDFPage,
+  type RGB,
+} from '@cantoo/pdf-lib';
+import { pathOf, type MarkFigure } from './figure';
+import { baselineOf, LABEL_INK, LABEL_PAPER, type PlanLabel } from './label';
+import { openPdf, shownPage } from './pdf-pages';
+import type { LabelPainter } from './ports';
+
+function colorOf(hex: string): RGB {
+  const [red, green, blue] = [1, 3, 5].map((start) => parseInt(hex.slice(start, start + 2), 16) / 255);
+  return rgb(red, green, blue);
+}
+
+/** Draws figures into the content of their pages, as vectors. `figures[0]` belongs to the first page. */
+export async function drawIntoPdf(
+  bytes: Uint8Array,
+  figures: readonly (readonly MarkFigure[])[],
+  paintLabel: LabelPainter,
+): Promise<Uint8Array> {
+  const document = await openPdf(bytes);
+  const font = await document.embedFont(StandardFonts.Helvetica);
+  const letters = new Set(font.getCharacterSet());
+  const pictures = new Map<string, PDFImage>();
+
+  async function drawLabel(page: PDFPage, label: PlanLabel, { color, lineWidth }: MarkFigure): Promise<void> {
+    const box = { x: label.x, y: -label.y - label.height, width: label.width, height: label.height };
+    const lines = label.lines.map((line) => line.replace(/[\u2066-\u2069]/g, ''));
+    if (lines.every((line) => [...line].every((letter) => letters.has(letter.codePointAt(0) ?? 0)))) {
+      page.drawRectangle({ ...box, color: colorOf(LABEL_PAPER) });
+      lines.forEach((line, index) => {
+        const size = label.fontSize;
+        const x = label.x + (label.width - font.widthOfTextAtSize(line, size)) / 2;
+        page.drawText(line, { x, y: -label.y - baselineOf(label, index), size, font, color: colorOf(LABEL_INK) });
+      });
+    } else {
+      // A built-in font would silently write "?" for ⅜, Ł or Chinese.
+      const key = label.lines.join('\n');
+      const picture = pictures.get(key) ?? (await document.embedPng(await paintLabel(label)));
+      pictures.set(key, picture);
+      page.drawImage(picture, box);
+    }
+    page.drawRectangle({ ...box, borderColor: colorOf(color), borderWidth: lineWidth / 2 });
+  }
+
+  for (const [index, page] of document.getPages().entries()) {
+    if (!figures[index]?.length) continue;
+    // From here the origin is the shown page's top left and y points up, so a page point (x, y) is at (x, −y).
+    const [a, b, c, d, e, f] = shownPage(page).toPdf;
+    page.pushOperators(
+      pushGraphicsState(),
+      concatTransformationMatrix(a, b, -c, -d, e, f),
+      setLineJoin(LineJoinStyle.Round),
+    );
+    for (const figure of figures[index]) {
+      if (figure.lines.length > 0) {
+        page.drawSvgPath(pathOf(figure.lines), {
+          x: 0,
+          y: 0,
+          borderColor: colorOf(figure.color),
+          borderWidth: figure.lineWidth,
+          borderLineCap: LineCapStyle.Round,
+        });
+      }
+      if (figure.label) await drawLabel(page, figure.label, figure);
+    }
+    page.pushOperators(popGraphicsState());
+  }
+  return document.save({ updateFieldAppearances: false });
+}
