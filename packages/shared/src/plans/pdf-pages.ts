@@ -11,6 +11,7 @@ import {
 } from '@cantoo/pdf-lib';
 import { boundsOf, type Extent, type Region } from './geometry';
 import { ImportRefusal, MAX_PLAN_PAGES } from './import-refusal';
+import { createTurns } from './turns';
 
 // A photo becomes a page as long as an A3 sheet, whatever its pixels.
 const PHOTO_PAGE_LENGTH = 1190;
@@ -119,7 +120,6 @@ export type PageCropper = (page: number, region: Region) => Promise<Uint8Array>;
 export async function openCropper(bytes: Uint8Array): Promise<PageCropper> {
   const source = await openPdf(bytes);
   let lifted: { page: number; copy: PDFPage } | undefined;
-  let queue: Promise<unknown> = Promise.resolve();
   const crop: PageCropper = async (page, { x, y, width, height }) => {
     if (lifted?.page !== page) lifted = { page, copy: await liftPage(source, page) };
     const [a, b, c, d, e, f] = shownPage(source.getPage(page - 1)).toPdf;
@@ -133,9 +133,6 @@ export async function openCropper(bytes: Uint8Array): Promise<PageCropper> {
     return lifted.copy.doc.save({ useObjectStreams: false, objectsPerTick: Infinity });
   };
   // Crops share one copy of the page, so they take turns.
-  return (page, region) => {
-    const cropped = queue.then(() => crop(page, region));
-    queue = cropped.catch(() => undefined);
-    return cropped;
-  };
+  const inTurn = createTurns();
+  return (page, region) => inTurn(() => crop(page, region));
 }

@@ -4,6 +4,7 @@ import type { MarkSketch } from './figure';
 import { clamp, spanOf } from './geometry';
 import { oldestFirst, refusalOf, stacked, type EditRefusal } from './layers';
 import { instantNow, newLayer, type MarkedPlan, type PlanStorage } from './plan-records';
+import { createTurns } from './turns';
 
 export const UNDO_LIMIT = 100;
 
@@ -38,7 +39,7 @@ export function openingState({ plan, layers, marks }: MarkedPlan, page: number):
 
 /** Every change to an open plan. Edits take turns, and the state changes only after each is saved. */
 export class PlanEditor {
-  private queue: Promise<unknown> = Promise.resolve();
+  private readonly turns = createTurns();
 
   constructor(
     private readonly storage: Pick<PlanStorage, 'records' | 'newId'>,
@@ -159,9 +160,7 @@ export class PlanEditor {
   }
 
   private inTurn(work: (state: EditorState) => EditOutcome): EditOutcome {
-    const outcome = this.queue.then(() => work(this.cell.getState()));
-    this.queue = outcome.catch(() => undefined);
-    return outcome;
+    return this.turns(() => work(this.cell.getState()));
   }
 
   private refusalFor(marks: readonly { layerId: string }[]): EditRefusal | null {
