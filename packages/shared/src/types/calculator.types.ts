@@ -13,6 +13,11 @@ export type CalculatorId = (typeof CALCULATOR_IDS)[number];
 const calculationSchema = v.object({
   id: idField,
   calculatorId: v.picklist(CALCULATOR_IDS),
+  /** What the person called it, such as the job. */
+  name: v.optional(v.string()),
+  /** An input came from the practice room, not from the world. */
+  practice: v.optional(v.boolean()),
+  /** Figures in SI, and choices by name. */
   inputs: v.record(v.string(), v.union([finiteField, v.string()])),
   outputs: v.record(v.string(), finiteField),
   units: v.picklist(UNIT_SYSTEMS),

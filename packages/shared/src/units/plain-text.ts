@@ -25,7 +25,7 @@ export function plainText(typed: string): string {
       .replace(/[\u0300-\u036f]/g, '')
       .replace(/\p{Nd}/gu, (digit) => String(digitValue(digit)))
       .replace(/''/g, '"')
-      .replace(/[⁄∕]/g, '/')
+      .replace(/∕/g, '/')
       .replace(/[‐-―−]/g, '-')
       .replace(/[،、]/g, ',')
       .replace(/。/g, '.')

@@ -13,8 +13,10 @@ export interface Term {
   unit?: UnitId;
 }
 
-const FRACTION = /^(?:(\d+)( ?- ?| ))?(\d+) ?\/ ?(\d+)/;
-const DECIMAL = /^[1-9]\d{0,2}(?: \d{3})+(?:[.,٫]\d*)?(?![\d/])|^[.,٫]?\d[\d.,٫٬]*/;
+const FRACTION = /^(?:(\d+)( ?- ?| ))?(\d+) ?[/⁄] ?(\d+)/;
+// Elsewhere a slash is no fraction: 120/240 is two voltages, and 12/2 a cable.
+const TAKES_FRACTIONS = ['length', 'area', 'volume', 'time', 'share', 'angle'];
+const DECIMAL = /^[1-9]\d{0,2}(?: \d{3})+(?:[.,٫]\d*)?(?![\d/⁄])|^[.,٫]?\d[\d.,٫٬]*/;
 // Groups of three, or India's groups of two before the last three.
 const GROUPED = /^[1-9]\d{0,2}(_\d{3})+$|^[1-9]\d?(_\d\d)+_\d{3}$/;
 
@@ -58,7 +60,7 @@ export function readTerms(text: string, dimension: string, locale: string): Term
 
   while (rest) {
     const afterDash = terms.length > 0 && take(/^-/) !== null;
-    const fraction = take(FRACTION);
+    const fraction = TAKES_FRACTIONS.includes(dimension) || rest.includes('⁄') ? take(FRACTION) : null;
     const figure = fraction ?? take(DECIMAL);
     if (!figure) return undefined;
     const named = leadingUnit(rest, dimension);
@@ -71,7 +73,7 @@ export function readTerms(text: string, dimension: string, locale: string): Term
       term.fraction = joint === undefined ? 'alone' : joint === ' ' ? 'afterSpace' : 'afterDash';
       term.amounts = fractionAmounts(whole, top, bottom);
       // Persian writes its decimal mark as a slash.
-      const mayBeDecimal = locale.startsWith('fa') && whole === undefined && term.unit !== 'in';
+      const mayBeDecimal = locale.startsWith('fa') && figure[0] === `${top}/${bottom}` && term.unit !== 'in';
       if (mayBeDecimal) term.amounts = [Number(`${top}.${bottom}`), ...term.amounts.slice(-1)];
     } else {
       term.amounts = decimalAmounts(figure[0], locale);

@@ -89,14 +89,19 @@ const EXACT_DIGITS = 7;
 const FINEST_INCH_PARTS = 64;
 
 /** Text for a field: it reads back as the same quantity, and leaves out the unit where that is the field's own. */
-export function writeQuantity({ value, unit }: Quantity, locale: string, fieldUnit?: UnitId): string {
+export function writeQuantity(
+  { value, unit }: Quantity,
+  locale: string,
+  fieldUnit?: UnitId,
+  digits = EXACT_DIGITS,
+): string {
   const amount = fromSi(value, unit);
   const steps = (value / INCH) * FINEST_INCH_PARTS;
   const onTape = (unit === 'ft' || unit === 'in') && Math.abs(steps - Math.round(steps)) < 1e-6;
   if (onTape && Math.abs(amount - Math.round(amount)) > 1e-9) {
     return writeInches(Math.round(steps), FINEST_INCH_PARTS, locale, unit === 'ft');
   }
-  const number = writeSignificant(amount, locale, EXACT_DIGITS);
+  const number = writeSignificant(amount, locale, digits);
   return unit === fieldUnit ? number : withSymbol(number, unit);
 }
 

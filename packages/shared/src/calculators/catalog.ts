@@ -1,0 +1,14 @@
+import type { CalculatorId } from '../types';
+import { column, footing, slab } from './concrete';
+import type { CalculatorDeclaration } from './declaration';
+import { battery, ohmsLaw, power, voltageDrop } from './electrical';
+import { airflow, btuLoad } from './hvac';
+import { drywall, lumber, paint, tile } from './materials';
+import { pipeFlow, pipeVolume } from './plumbing';
+import { wireSize } from './wire-size';
+
+// prettier-ignore
+export const CALCULATORS: Record<CalculatorId, CalculatorDeclaration> = {
+  ohmsLaw, power, voltageDrop, wireSize, pipeVolume, pipeFlow, btuLoad, airflow,
+  slab, footing, column, drywall, paint, tile, lumber, battery,
+};

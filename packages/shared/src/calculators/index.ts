@@ -1,0 +1,7 @@
+export * from './calculate';
+export * from './catalog';
+export { dropIsTooHigh, showWireSize } from './conductors';
+export * from './declaration';
+export * from './form';
+export * from './from-measurement';
+export * from './results';

@@ -1,0 +1,165 @@
+import {
+  calculate,
+  CALCULATORS,
+  dropIsTooHigh,
+  initialInputs,
+  showWireSize,
+  type CalculatorInputs,
+  type CalculatorOutputs,
+} from '@jobsite/shared/calculators';
+import { minutesInWeek, readShift } from '@jobsite/shared/timesheet';
+import type { CalculatorId } from '@jobsite/shared/types';
+import { fromSi, toSi, type UnitId } from '@jobsite/shared/units';
+
+export type CaseValues = Record<string, unknown>;
+/** The app's name for a value, and the unit of the case's figure where that is not SI. */
+type Names = Record<string, string | [name: string, unit: UnitId]>;
+
+const IDS: Record<string, CalculatorId> = {
+  ohms_law: 'ohmsLaw',
+  power: 'power',
+  voltage_drop: 'voltageDrop',
+  wire_size: 'wireSize',
+  pipe_volume: 'pipeVolume',
+  pipe_flow: 'pipeFlow',
+  btu_load: 'btuLoad',
+  cfm: 'airflow',
+  concrete_slab: 'slab',
+  concrete_footing: 'footing',
+  concrete_column: 'column',
+  drywall: 'drywall',
+  paint: 'paint',
+  tile: 'tile',
+  lumber_studs: 'lumber',
+  battery_runtime: 'battery',
+};
+
+const IN_AND_OUT: Names = {
+  voltage_V: 'voltage',
+  current_A: 'current',
+  resistance_ohm: 'resistance',
+  power_W: 'power',
+  flow_m3_per_s: 'flow',
+  velocity_m_per_s: 'speed',
+};
+
+const INPUTS: Names = {
+  ...IN_AND_OUT,
+  supply_V: 'voltage',
+  one_way_length_m: 'run',
+  resistance_ohm_per_km: ['wireResistance', 'ohmPerKm'],
+  terminal_C: 'terminals',
+  current_carrying_conductors: 'conductors',
+  ambient_C: 'ambient',
+  inner_diameter_m: 'bore',
+  length_m: 'length',
+  width_m: 'width',
+  height_m: 'height',
+  thickness_m: 'thickness',
+  depth_m: 'depth',
+  diameter_m: 'diameter',
+  count: 'howMany',
+  floor_area_m2: 'area',
+  load_W_per_m2: 'loadPerArea',
+  occupants: 'people',
+  air_changes_per_hour: 'airChanges',
+  waste_percent: ['waste', 'percent'],
+  bag_yield_m3: 'bagYield',
+  area_m2: 'area',
+  sheet_length_m: 'sheetLength',
+  sheet_width_m: 'sheetWidth',
+  coverage_per_can_m2: 'coverage',
+  tile_length_m: 'tileLength',
+  tile_width_m: 'tileWidth',
+  wall_length_m: 'wallLength',
+  spacing_m: 'spacing',
+  capacity_Ah: ['charge', 'Ah'],
+  load_W: 'power',
+};
+
+const OUTPUTS: Names = {
+  ...IN_AND_OUT,
+  drop_V: 'drop',
+  drop_percent: ['dropShare', 'percent'],
+  assumed_breaker_A: 'breaker',
+  volume_m3: 'volume',
+  volume_us_gal: ['volume', 'usGal'],
+  volume_with_waste_m3: 'volumeWithWaste',
+  load_W: 'cooling',
+  load_btu_per_h: ['cooling', 'btuPerH'],
+  flow_cfm: ['flow', 'cfm'],
+  runtime_h: ['runtime', 'hour'],
+  bags: 'bags',
+  sheets: 'sheets',
+  cans: 'cans',
+  tiles: 'tiles',
+  studs: 'studs',
+};
+
+const OPTIONS: Record<string, string> = {
+  true: 'yes',
+  false: 'no',
+  normal: 'average',
+  shade: 'shaded',
+  shady: 'shaded',
+};
+
+function named(names: Names, caseName: string): [name: string, unit: UnitId] {
+  const entry = names[caseName] ?? caseName;
+  return typeof entry === 'string' ? [entry, 'count'] : entry;
+}
+
+function toInputs(values: CaseValues): CalculatorInputs {
+  const inputs: CalculatorInputs = {};
+  for (const [caseName, value] of Object.entries(values)) {
+    const [name, unit] = named(INPUTS, caseName);
+    if (name === 'terminals') inputs[name] = `${value} °C`;
+    else inputs[name] = typeof value === 'number' ? toSi(value, unit) : (OPTIONS[String(value)] ?? String(value));
+  }
+  return inputs;
+}
+
+function fromOutputs(outputs: CalculatorOutputs): CaseValues {
+  const values: CaseValues = {};
+  for (const caseName of Object.keys(OUTPUTS)) {
+    const [name, unit] = named(OUTPUTS, caseName);
+    if (name in outputs) values[caseName] = fromSi(outputs[name], unit);
+  }
+  if ('drop' in outputs) values.flagged = dropIsTooHigh(outputs.dropShare);
+  if ('size' in outputs) {
+    values.size = showWireSize(outputs.size, 'en').normalize('NFKC');
+    values.size_by_ampacity_alone = showWireSize(outputs.sizeForHeat, 'en').normalize('NFKC');
+    values.governed_by = outputs.size > outputs.sizeForHeat ? 'voltage_drop' : 'ampacity';
+  }
+  return values;
+}
+
+interface CaseShift {
+  date: string;
+  start: string;
+  end: string;
+  break_min: number;
+}
+
+/** Runs one case through the app's calculators. This file only maps names. */
+export function answerCalculation(calculatorName: string, values: CaseValues): CaseValues {
+  if (calculatorName === 'timesheet_week') {
+    const shifts = (values.entries as CaseShift[]).map((entry) => ({ ...entry, breakMin: entry.break_min }));
+    return { minutes: minutesInWeek(shifts, String(values.week_first_day)) };
+  }
+  if (calculatorName === 'timesheet_entry') {
+    const { date, start, end, break_min } = values as unknown as CaseShift;
+    const reading = readShift({ date, start, end, breakMin: String(break_min ?? ''), job: '', note: '' }, 'en');
+    if (reading.status === 'ok') return { minutes: reading.minutes };
+    return { error: reading.status === 'notPositive' ? 'not_positive' : 'invalid_input' };
+  }
+  const calculator = CALCULATORS[IDS[calculatorName]];
+  const outcome = calculate(calculator, { ...initialInputs(calculator, 'metric'), ...toInputs(values) });
+  if (outcome.status === 'done') return fromOutputs(outcome.outputs);
+  if (outcome.status === 'refused')
+    return { error: /^(needs|only)/.test(outcome.cause) ? 'invalid_input' : 'out_of_range' };
+  const field = [...Object.keys(values), ...Object.keys(INPUTS)].find(
+    (name) => named(INPUTS, name)[0] === outcome.field,
+  );
+  return { error: 'invalid_input', field };
+}
