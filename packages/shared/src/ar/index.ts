@@ -1,4 +1,12 @@
+export type { AimProblem, SnapKind } from './aim/target';
 export * from './figures';
 export { flattenPoints, type FlatPoint } from './flat-shape';
 export * from './geometry';
+export * from './measurer';
+export * from './measurer.types';
+export * from './replay';
+export * from './replay-session';
+export * from './tape-check';
+export type { TraceFrame, TraceLine } from './trace';
 export type { Figure } from './uncertainty';
+export { carriesOver } from './work';

@@ -36,7 +36,7 @@ export function varianceOf(points: readonly OutlinePoint[], figure: (places: Vec
 }
 
 export function lengthFigure(value: number, variance: number, share: number): Figure {
-  return { value, plusMinus: LEAST_DOUBT + Math.hypot(COVERAGE * Math.sqrt(variance), share * value) };
+  return { value, plusMinus: Math.hypot(COVERAGE * Math.sqrt(variance), LEAST_DOUBT + share * value) };
 }
 
 export function varianceBetween(a: OutlinePoint, b: OutlinePoint): number {

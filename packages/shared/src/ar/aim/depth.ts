@@ -1,0 +1,77 @@
+import type { ArHit, Vec3 } from '../../ports';
+import { add, DEGREE, dot, normalize, ORIGIN, rangeToPlane } from '../geometry';
+import type { AimSample, Ray } from './history';
+
+export interface DepthReading {
+  range: number;
+  normal: Vec3;
+  /** The scatter of single readings, and what is left of it in their mean. Neither counts a steady bias. */
+  scatter: number;
+  sigma: number;
+  count: number;
+}
+
+/** Readings this close to the ray say which surface is meant. */
+const NEAR = Math.cos(1.2 * DEGREE);
+/** Readings this close may help to average it, if they lie on it. */
+const AROUND = Math.cos(6 * DEGREE);
+/** Depth errors linger from frame to frame, so it takes about this many frames to learn something new. */
+const FRAMES_A_READING = 5;
+
+const ascending = (a: number, b: number): number => a - b;
+const middleOf = (sorted: number[]): number => (sorted[(sorted.length - 1) >> 1] + sorted[sorted.length >> 1]) / 2;
+
+function hitsWithin(samples: readonly AimSample[], ray: Ray, cone: number): ArHit[] {
+  const hits: ArHit[] = [];
+  for (const { depth, direction } of samples) if (depth && dot(direction, ray.direction) > cone) hits.push(depth);
+  return hits;
+}
+
+/** Slides each hit along the surface onto the ray, nearest first. */
+function rangesOf(hits: ArHit[], ray: Ray, normal: Vec3): number[] {
+  const ranges: number[] = [];
+  for (const hit of hits) {
+    const range = rangeToPlane(ray.origin, ray.direction, hit.p, normal);
+    if (range !== null) ranges.push(range);
+  }
+  return ranges.sort(ascending);
+}
+
+/** On the rim of a bench, some readings fall on the floor behind it. The person means the bench. */
+function foreground(ranges: number[]): number[] {
+  for (let count = Math.max(3, Math.ceil(0.35 * ranges.length)); count < ranges.length; count++) {
+    const step = ranges[count] - ranges[count - 1];
+    if (step > 0.1 && step > 3 * (ranges[count - 1] - ranges[0])) return ranges.slice(0, count);
+  }
+  return ranges;
+}
+
+function averaged(ranges: number[], centre: number, scatter: number, normal: Vec3): DepthReading | null {
+  let sum = 0;
+  let count = 0;
+  for (const range of ranges) {
+    if (Math.abs(range - centre) > 3 * scatter) continue;
+    sum += range;
+    count++;
+  }
+  const sigma = scatter / Math.sqrt(1 + (count - 1) / FRAMES_A_READING);
+  return count === 0 ? null : { range: sum / count, normal, scatter, sigma, count };
+}
+
+/** What depth says of the surface on the ray, without its strays. */
+export function depthOn(samples: readonly AimSample[], ray: Ray): DepthReading | null {
+  const hits = hitsWithin(samples, ray, NEAR);
+  const normal = normalize(hits.reduce((sum, hit) => add(sum, hit.normal), ORIGIN));
+  const ranges = foreground(rangesOf(hits, ray, normal));
+  if (ranges.length === 0) return null;
+  const centre = middleOf(ranges);
+  const deviation = middleOf(ranges.map((range) => Math.abs(range - centre)).sort(ascending));
+  // A few readings can agree by luck, so the scatter is never taken for less than a good sensor's.
+  return averaged(ranges, centre, Math.max(1.48 * deviation, 0.004 * centre), normal);
+}
+
+/** Once a plane has told which way the surface runs, readings from further around can be counted too. */
+export function widenDepth(depth: DepthReading, samples: readonly AimSample[], ray: Ray, normal: Vec3): DepthReading {
+  const ranges = rangesOf(hitsWithin(samples, ray, AROUND), ray, normal);
+  return averaged(ranges, depth.range, depth.scatter, normal) ?? depth;
+}

@@ -1,0 +1,98 @@
+import type { Vec3 } from '../../ports';
+import { along, dot, normalize, rangeToPlane, subtract } from '../geometry';
+import { blend, type Doubt } from './blend';
+import { depthOn, widenDepth, type DepthReading } from './depth';
+import type { AimSample } from './history';
+import type { Aim } from './intent';
+import {
+  crossingsOf,
+  likeliestCrossing,
+  MARGIN,
+  outsideOf,
+  planeDoubt,
+  type Crossing,
+  type KnownPlane,
+} from './planes';
+
+export interface Surface {
+  range: number;
+  /** One standard deviation of the range. */
+  sigma: number;
+  normal: Vec3;
+  /** Nothing was seen here: a plane detected elsewhere is taken to go on. */
+  assumed: boolean;
+}
+
+/** The share of the range by which depth is steadily off, however long it is averaged. */
+const DEPTH_BIAS = 0.003;
+/** Depth meshes round an inside corner off by this much, from this far out. */
+const ROUNDING = 0.026;
+const ROUNDED_WITHIN = 0.06;
+/** Further than this from a plane, depth is seeing something else. */
+const SAME_SURFACE = 0.08;
+
+const facingOf = (aim: Aim, normal: Vec3): number => Math.max(0.05, Math.abs(dot(aim.direction, normal)));
+
+function depthDoubt(depth: DepthReading, rounded: boolean): Doubt {
+  const sigma = Math.hypot(depth.sigma, DEPTH_BIAS * depth.range, rounded ? ROUNDING : 0);
+  return [
+    { weight: 0.95, sigma },
+    { weight: 0.05, sigma: 3 * sigma },
+  ];
+}
+
+function isInCrease(p: Vec3, normal: Vec3, planes: readonly KnownPlane[]): boolean {
+  return planes.some(
+    (plane) =>
+      Math.abs(dot(plane.normal, p) - dot(plane.normal, plane.pose.p)) < ROUNDED_WITHIN &&
+      Math.abs(dot(plane.normal, normal)) < 0.8 &&
+      outsideOf(plane, p) <= MARGIN,
+  );
+}
+
+function fromPlane(aim: Aim, { range, normal, outside }: Crossing): Surface {
+  const [good, poor] = planeDoubt(outside, 1 / facingOf(aim, normal));
+  // Nothing bears the plane out, so it counts as neither good nor poor.
+  return { range, sigma: Math.sqrt(good.sigma * poor.sigma), normal, assumed: outside > MARGIN };
+}
+
+function fromDepth(depth: DepthReading): Surface {
+  return { range: depth.range, sigma: 1.5 * depthDoubt(depth, false)[0].sigma, normal: depth.normal, assumed: false };
+}
+
+/** How far along the aim the surface is, from depth and planes together. */
+export function surfaceOn(aim: Aim, samples: readonly AimSample[], planes: readonly KnownPlane[]): Surface | null {
+  const crossings = crossingsOf(aim, aim.seen.hits, planes);
+  const near = depthOn(samples, aim);
+  const likeliest = likeliestCrossing(crossings);
+  // One reading alone may be a stray.
+  if (!near || (near.count < 2 && likeliest && likeliest.outside <= MARGIN)) {
+    return likeliest ? fromPlane(aim, likeliest) : null;
+  }
+
+  const tolerance = SAME_SURFACE + 3 * near.sigma;
+  const gapTo = ({ range, normal }: Crossing): number => Math.abs(range - near.range) * facingOf(aim, normal);
+  // A plane that is only carried on to here must also run the way that depth's surface does.
+  const crossing = crossings.find(
+    (each) => gapTo(each) < tolerance && dot(each.normal, near.normal) > (each.outside <= MARGIN ? 0.3 : 0.9),
+  );
+  if (!crossing) return fromDepth(near);
+
+  const { range, normal, outside } = crossing;
+  const depth = widenDepth(near, samples, aim, normal);
+  const stretch = 1 / facingOf(aim, normal);
+  // A board or a tile may be lying on the plane.
+  const covered = { weight: depth.range < range ? 0.1 : 0.01, sigma: SAME_SURFACE * stretch };
+  const rounded = isInCrease(along(aim.origin, aim.direction, range), normal, planes);
+  const gap = depth.range - range;
+  const { share, sigma } = blend(gap, 1, [...planeDoubt(outside, stretch), covered], depthDoubt(depth, rounded));
+  return { range: range + share * gap, sigma, normal, assumed: false };
+}
+
+/** For a height: an imagined wall that stands on `base` and faces the camera. */
+export function wallThrough(aim: Aim, base: Vec3): Surface | null {
+  const away = subtract(aim.origin, base);
+  const normal = normalize([away[0], 0, away[2]]);
+  const range = rangeToPlane(aim.origin, aim.direction, base, normal);
+  return range === null ? null : { range, sigma: 0, normal, assumed: false };
+}

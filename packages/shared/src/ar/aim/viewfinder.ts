@@ -1,0 +1,93 @@
+import type { ArFrame, ArPose } from '../../ports';
+import { distance } from '../geometry';
+import { HISTORY_MS, sampleNearest, sampleOf, shiftSample, type AimSample } from './history';
+import { CAREFUL_AIM, intendedAim, type Aim } from './intent';
+import { knowPlane, type KnownPlane } from './planes';
+import { sight, type AimProblem, type Guides, type Sighting } from './target';
+
+/** Remembers the last moments of aiming, and says what the crosshair is on. */
+export interface Viewfinder {
+  /** `shift` is how the tracker has moved its map since the frame before, if it has. */
+  see(frame: ArFrame, shift: ArPose | null): void;
+  /** What the crosshair is on now. Cheap enough for every frame. */
+  glance(guides: Guides): Sighting;
+  /** What a tap that landed at `tapAt` meant. */
+  tap(tapAt: number, guides: Guides): Sighting;
+  /** What is wrong with the tracking, if anything. */
+  trouble(): AimProblem | null;
+  /** After a gap in the frames; `planesToo` after the tracker has thrown its map away. */
+  forget(planesToo: boolean): void;
+}
+
+/** How much of the past a live reading averages over. */
+const GLANCE_MS = 300;
+/** Tracking must have been normal for this long before a tap. */
+const WARM_UP_MS = 200;
+/** A tap this long after the last frame is on a frozen picture. */
+const STALE_MS = 500;
+/** Relocalisation that takes longer than this seldom succeeds. */
+const GIVE_UP_MS = 10_000;
+const USUAL_RANGE = 2;
+
+const steadyAim = (seen: AimSample): Aim => ({
+  origin: seen.origin,
+  direction: seen.direction,
+  spread: CAREFUL_AIM,
+  seen,
+});
+
+export function createViewfinder(handHeld: boolean): Viewfinder {
+  let samples: AimSample[] = [];
+  let planes: KnownPlane[] = [];
+  /** Why tracking was last not normal. It stays the reason until there is enough history again. */
+  let trouble: AimProblem = 'starting';
+  let relocalizingSince: number | null = null;
+
+  const refused = (problem: AimProblem): Sighting => ({ target: null, problem });
+  const isWarm = (t: number): boolean => samples.length > 0 && (!handHeld || t - samples[0].t >= WARM_UP_MS);
+
+  return {
+    see(frame, shift) {
+      if (frame.planes) planes = frame.planes.map(knowPlane);
+      relocalizingSince = frame.reason === 'relocalizing' ? (relocalizingSince ?? frame.t) : null;
+      if (frame.tracking !== 'normal') {
+        trouble = frame.t - (relocalizingSince ?? frame.t) > GIVE_UP_MS ? 'lost' : (frame.reason ?? 'starting');
+        samples = [];
+        return;
+      }
+      while (samples.length > 0 && frame.t - samples[0].t > HISTORY_MS) samples.shift();
+      if (shift) samples = samples.map((sample) => shiftSample(sample, shift));
+      samples.push(sampleOf(frame));
+    },
+
+    glance(guides) {
+      const latest = samples[samples.length - 1];
+      if (!latest || !isWarm(latest.t)) return refused(trouble);
+      let first = samples.length - 1;
+      while (first > 0 && latest.t - samples[first - 1].t <= GLANCE_MS) first--;
+      latest.snapped = samples[samples.length - 2]?.snapped ?? false;
+      const sighting = sight(steadyAim(latest), { samples: samples.slice(first), planes, handHeld }, guides);
+      latest.snapped = Boolean(sighting.target?.snap);
+      return sighting;
+    },
+
+    tap(tapAt, guides) {
+      if (!isWarm(tapAt)) return refused(trouble);
+      const latest = samples[samples.length - 1];
+      if (!handHeld) return this.glance(guides);
+      if (tapAt - latest.t > STALE_MS) return refused('starting');
+      const { hits, origin } = sampleNearest(samples, tapAt);
+      const aim = intendedAim(samples, tapAt, hits.length > 0 ? distance(hits[0].p, origin) : USUAL_RANGE);
+      return aim ? sight(aim, { samples, planes, handHeld }, guides) : refused('motion');
+    },
+
+    trouble: () => (samples.length > 0 ? null : trouble),
+
+    forget(planesToo) {
+      samples = [];
+      trouble = 'starting';
+      relocalizingSince = null;
+      if (planesToo) planes = [];
+    },
+  };
+}

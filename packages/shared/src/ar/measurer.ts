@@ -1,0 +1,178 @@
+import { createListeners, type ArFrame, type ArSession } from '../ports';
+import type { Sighting } from './aim/target';
+import { createViewfinder } from './aim/viewfinder';
+import { createPinBoard } from './anchors';
+import { afterCommand, afterPlacing, cleared, EMPTY_DESK, type Desk } from './editor';
+import { distance } from './geometry';
+import type { LiveReading, Measurer, MeasureState } from './measurer.types';
+import { createOverlayPainter } from './overlay';
+import { createTraceRecorder } from './trace';
+import { lengthFigure, UNCHECKED_SHARE, varianceBetween } from './uncertainty';
+import { guidesOf, neighboursOf, outlineOf, takesMorePoints } from './work';
+
+/** A finger held down for longer than this was aiming on, and means the moment that it lifts. */
+const LONGEST_TAP_MS = 600;
+/** Two points nearer than this, in metres, are a double tap. */
+const SHORTEST_SEGMENT = 0.01;
+/** How often the figures are held against the anchors, and how far a length must have moved to be shown again. */
+const REVIEW_MS = 1000;
+const REVIEW_METRES = 0.002;
+
+/** The measuring engine. It listens to a session, and leaves starting and stopping it to others. */
+export function createMeasurer(session: ArSession, handHeld = session.backend !== 'practice'): Measurer {
+  const changes = createListeners<void>();
+  const readings = createListeners<LiveReading>();
+  const viewfinder = createViewfinder(handHeld);
+  const pins = createPinBoard(session);
+  const painter = createOverlayPainter(session);
+  const recorder = createTraceRecorder(handHeld);
+
+  let desk = EMPTY_DESK;
+  let guides = guidesOf(desk.work, desk.moving, desk.snapping);
+  let state: MeasureState | null = null;
+  let saved = false;
+  let pressedAt = -Infinity;
+  let resets: number | null = null;
+  let reviewedAt = -Infinity;
+  let reviewed: number[] = [];
+
+  const isAiming = (): boolean => !desk.detached && (desk.moving !== null || takesMorePoints(desk.work));
+  const spans = (): number[] =>
+    desk.work.points.map(({ pin }, index, all) => distance(pin.pose.p, all[(index + 1) % all.length].pin.pose.p));
+
+  function announce(): void {
+    state = null;
+    reviewed = spans();
+    changes.emit();
+  }
+
+  function update(next: Desk): void {
+    if (next.work !== desk.work || next.tape !== desk.tape) saved = false;
+    desk = next;
+    guides = guidesOf(desk.work, desk.moving, desk.snapping);
+    pins.keepOnly(new Set([desk.work, ...desk.past].flatMap(({ points }) => points.map(({ pin }) => pin))));
+    painter.showWork(desk.work, desk.moving);
+    announce();
+  }
+
+  function beginTake(): void {
+    recorder.take([
+      { type: 'mode', mode: desk.work.mode },
+      { type: 'snapping', on: desk.snapping },
+      { type: 'tape', check: desk.tape },
+    ]);
+  }
+
+  /** The tracker has thrown its map away: its anchors and its scale are gone, but the lengths are not. */
+  function detach(): void {
+    const outline = desk.work.points.length > 1 ? outlineOf(desk.work, desk.tape) : desk.detached;
+    const wasSaved = saved;
+    pins.forget();
+    viewfinder.forget(true);
+    update({ ...cleared(desk), tape: null, detached: outline });
+    saved = wasSaved;
+    announce();
+    beginTake();
+  }
+
+  function readingOf(frame: ArFrame, { target, problem }: Sighting): LiveReading {
+    const { last } = guides;
+    if (!target || !last) return { frame, target, problem, line: null };
+    const value = distance(last.p, target.p) * (desk.tape?.factor ?? 1);
+    const length = lengthFigure(value, varianceBetween(last, target), desk.tape?.share ?? UNCHECKED_SHARE);
+    return { frame, target, problem, line: { from: last.p, length } };
+  }
+
+  function handleFrame(frame: ArFrame): void {
+    if (resets !== null && frame.resets !== resets) detach();
+    resets = frame.resets;
+    const shift = pins.follow(frame);
+    viewfinder.see(frame, shift);
+    recorder.frame(frame, shift);
+
+    const sighting = isAiming() ? viewfinder.glance(guides) : null;
+    const target = sighting?.target ?? null;
+    painter.showTarget(target, target?.snap || guides.plumbOnly ? pins.scratch() : null);
+    readings.emit(sighting ? readingOf(frame, sighting) : { frame, target, problem: viewfinder.trouble(), line: null });
+
+    if (frame.t - reviewedAt < REVIEW_MS) return;
+    reviewedAt = frame.t;
+    if (spans().some((span, index) => Math.abs(span - reviewed[index]) > REVIEW_METRES)) announce();
+  }
+
+  const stopFrames = session.onFrame(handleFrame);
+  const stopStatus = session.onStatus((status) => {
+    if (status.state === 'stopped') detach();
+    else if (status.state !== 'running') viewfinder.forget(false);
+  });
+  painter.showWork(desk.work, null);
+  beginTake();
+
+  return {
+    state() {
+      if (state) return state;
+      const outline = desk.detached ?? outlineOf(desk.work, desk.tape);
+      return (state = {
+        outline,
+        phase: desk.detached ? 'detached' : isAiming() ? 'aiming' : 'complete',
+        moving: desk.moving,
+        canUndo: desk.work.points.length > 0 || desk.past.length > 0,
+        snapping: desk.snapping,
+        tape: desk.tape,
+        unsaved: !saved && outline.points.length > 1,
+      });
+    },
+    onChange: changes.add,
+    onLive: readings.add,
+
+    placeOf(index, frame) {
+      const pin = desk.work.points[index]?.pin;
+      return pin ? (frame?.anchors.find(({ id }) => id === pin.id) ?? pin).pose.p : null;
+    },
+
+    pressIn() {
+      pressedAt = session.now();
+    },
+
+    place() {
+      if (!isAiming()) return 'full';
+      const now = session.now();
+      const tapAt = now - pressedAt <= LONGEST_TAP_MS ? pressedAt : now;
+      pressedAt = -Infinity;
+      recorder.tap(tapAt, now);
+      const { target, problem } = viewfinder.tap(tapAt, guides);
+      if (problem !== null) return problem;
+      const neighbours = neighboursOf(desk.work, desk.moving);
+      if (neighbours.some(({ pin }) => distance(pin.pose.p, target.p) < SHORTEST_SEGMENT)) return 'samePoint';
+      update(afterPlacing(desk, target, pins));
+      return null;
+    },
+
+    run(command) {
+      const next = afterCommand(desk, command);
+      if (next === desk) return;
+      const startsAfresh = next.work.points.length + next.past.length === 0 && command.type !== 'undo';
+      update(next);
+      if (startsAfresh) beginTake();
+      else recorder.command(command);
+    },
+
+    restore(outline) {
+      update({ ...cleared(desk, outline.mode), detached: outline });
+      beginTake();
+    },
+
+    markSaved() {
+      saved = true;
+      announce();
+    },
+
+    setColors: painter.setColors,
+    trace: recorder.text,
+
+    dispose() {
+      stopFrames();
+      stopStatus();
+    },
+  };
+}

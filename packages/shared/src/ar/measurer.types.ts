@@ -1,0 +1,66 @@
+import type { ArFrame, Unsubscribe, Vec3 } from '../ports';
+import type { MeasureMode, Outline } from '../types';
+import type { AimProblem, Target } from './aim/target';
+import type { TapeCheck } from './tape-check';
+import type { Figure } from './uncertainty';
+
+/** Everything but a tap that changes a measurement. They are plain data, so that a trace can hold them. */
+export type MeasureCommand =
+  | { type: 'undo' | 'close' | 'clear' }
+  /** Clears the points if they make no sense in the new mode. */
+  | { type: 'mode'; mode: MeasureMode }
+  /** The next tap places this point again. */
+  | { type: 'move'; index: number }
+  | { type: 'delete'; index: number }
+  | { type: 'snapping'; on: boolean }
+  | { type: 'tape'; check: TapeCheck | null };
+
+export interface MeasureState {
+  outline: Outline;
+  /** `detached` has lost its place in the room, to a reset or a killed app. It can be saved, but not continued. */
+  phase: 'aiming' | 'complete' | 'detached';
+  moving: number | null;
+  canUndo: boolean;
+  snapping: boolean;
+  tape: TapeCheck | null;
+  /** There is a length that has not been saved as it is now. */
+  unsaved: boolean;
+}
+
+/** One frame's reading. Places are in that frame's coordinates. */
+export interface LiveReading {
+  frame: ArFrame;
+  target: Target | null;
+  problem: AimProblem | null;
+  /** The live line, from the point that it starts at to the target. */
+  line: { from: Vec3; length: Figure } | null;
+}
+
+export interface OverlayColors {
+  line: string;
+  /** Drawn wider under each line and dot, so that they show on any picture. */
+  casing: string;
+  live: string;
+  snap: string;
+}
+
+export interface Measurer {
+  /** The same object until something changes. Never changes for a frame alone. */
+  state(): MeasureState;
+  onChange(listener: () => void): Unsubscribe;
+  onLive(listener: (reading: LiveReading) => void): Unsubscribe;
+  /** Where a point of the outline is in the latest frame, or in `frame` if given; null when detached. */
+  placeOf(index: number, frame?: ArFrame): Vec3 | null;
+  /** The finger lands on the button. */
+  pressIn(): void;
+  /** The finger lifts. Returns why no point was placed, if none was. */
+  place(): AimProblem | null;
+  run(command: MeasureCommand): void;
+  /** Shows an outline from an earlier session. */
+  restore(outline: Outline): void;
+  markSaved(): void;
+  setColors(colors: OverlayColors): void;
+  /** The session's recent taps, as JSON lines that a trace player reads. */
+  trace(): string;
+  dispose(): void;
+}
