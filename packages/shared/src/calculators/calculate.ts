@@ -46,5 +46,6 @@ export function calculate(calculator: CalculatorDeclaration, given: Partial<Calc
   }
   const outputs = calculator.formula(figures, choices);
   if (typeof outputs === 'string') return { status: 'refused', cause: outputs };
+  if (Object.values(outputs).some((value) => limitBroken(value, {}))) return { status: 'refused', cause: 'absurd' };
   return { status: 'done', inputs: { ...figures, ...choices }, outputs };
 }

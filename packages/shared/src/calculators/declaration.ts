@@ -59,7 +59,8 @@ export interface ResultRemark {
 }
 
 /** `needs…` means that the form is not filled in yet. The others mean that it has no answer. */
-export type FormulaRefusal = 'needsTwo' | 'needsOne' | 'onlyTwo' | 'onlyOne' | 'dropTooHigh' | 'outsideTable';
+export type FormulaRefusal =
+  'needsTwo' | 'needsOne' | 'onlyTwo' | 'onlyOne' | 'dropTooHigh' | 'outsideTable' | 'absurd';
 
 export interface CalculatorDeclaration {
   fields: CalculatorField[];

@@ -1,0 +1,104 @@
+import { describe, expect, it } from 'vitest';
+import { LANGUAGE_CODES, type WorkedShift } from '../types';
+import {
+  daysAfter,
+  firstDayOfWeek,
+  groupIntoWeeks,
+  monthPageOf,
+  readClock,
+  readShift,
+  usesTwelveHours,
+  writeShift,
+} from '.';
+
+const shiftOn = (date: string, start = '07:00', end = '15:00'): WorkedShift => ({
+  id: date + start,
+  date,
+  start,
+  end,
+  breakMin: 30,
+  job: '',
+  note: '',
+  updatedAt: '',
+});
+
+describe('a typed time', () => {
+  it.each([
+    ['7', '07:00'],
+    ['22', '22:00'],
+    ['730', '07:30'],
+    ['0730', '07:30'],
+    ['7.30', '07:30'],
+    ['19h30', '19:30'],
+    ['7 Uhr', '07:00'],
+    ['7:30 PM', '19:30'],
+    ['12am', '00:00'],
+    ['12:15 p.m.', '12:15'],
+    ['24:00', '00:00'],
+    ['٢٢:٣٠', '22:30'],
+    ['７：３０', '07:30'],
+    ['下午3点', '15:00'],
+  ])('reads %s', (text, clock) => {
+    expect(readClock(text)).toBe(clock);
+  });
+
+  it.each(['', '7.5', '7:60', '24:01', '25', '13 pm', '-7', '7:30x', '12345'])('refuses %s', (text) => {
+    expect(readClock(text)).toBeUndefined();
+  });
+
+  it('knows which locales have am and pm', () => {
+    expect(['en-US', 'ar-EG', 'en-GB', 'de', 'fa'].map(usesTwelveHours)).toEqual([true, true, false, false, false]);
+  });
+});
+
+describe('a shift', () => {
+  it.each(LANGUAGE_CODES)('reads back from its form in %s', (locale) => {
+    const { id, updatedAt, ...shift } = shiftOn('2027-01-06', '22:00', '06:00');
+    expect(readShift(writeShift(shift, locale), locale)).toEqual({ status: 'ok', shift, minutes: 450 });
+  });
+
+  it.each([
+    ['', 480],
+    ['0', 480],
+    ['1 h', 420],
+    ['0.5', 'incomplete'],
+    ['-5', 'incomplete'],
+    ['480', 'notPositive'],
+  ])('with a break of "%s"', (breakMin, expected) => {
+    const reading = readShift({ ...shiftOn('2027-01-06'), breakMin }, 'en');
+    expect(reading.status === 'ok' ? reading.minutes : reading.status).toBe(expected);
+  });
+});
+
+describe('weeks', () => {
+  const shifts = [shiftOn('2026-12-28'), shiftOn('2027-01-04'), shiftOn('2027-01-03', '22:00', '06:00')];
+  const totals = (firstWeekday: number): unknown =>
+    groupIntoWeeks(shifts, firstWeekday).map(({ firstDay, minutes }) => [firstDay, minutes]);
+
+  it('start on the given weekday, and hold a night shift whole', () => {
+    expect(totals(1)).toEqual([
+      ['2027-01-04', 450],
+      ['2026-12-28', 900],
+    ]);
+    expect(totals(0)).toEqual([
+      ['2027-01-03', 900],
+      ['2026-12-27', 450],
+    ]);
+  });
+
+  it('lose no shift in ten years', () => {
+    const years = Array.from({ length: 3654 }, (_, day) => shiftOn(daysAfter('2017-01-02', day)));
+    const weeks = groupIntoWeeks(years, 1);
+    expect(weeks).toHaveLength(522);
+    expect(
+      weeks.every(({ minutes, firstDay }) => minutes === 7 * 450 && firstDayOfWeek(firstDay, 1) === firstDay),
+    ).toBe(true);
+  });
+});
+
+describe('a month page', () => {
+  it('follows the locale’s calendar', () => {
+    expect(monthPageOf('2028-02-10', 'en', 1)).toMatchObject({ title: 'February 2028', lead: 1, days: { length: 29 } });
+    expect(monthPageOf('2027-01-06', 'fa', 6).days[0]).toBe('2026-12-22');
+  });
+});

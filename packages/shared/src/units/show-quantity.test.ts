@@ -1,0 +1,47 @@
+import { describe, expect, it } from 'vitest';
+import type { DisplayFormat } from '../types';
+import { INCH, showAngle, showAreaPlusMinus, showLength, showNumber, showPlusMinus, showQuantity, showSlope } from '.';
+
+const METRIC: DisplayFormat = { locale: 'en', units: 'metric' };
+const IMPERIAL: DisplayFormat = { locale: 'en', units: 'imperial' };
+
+describe('showing quantities', () => {
+  it('rounds to the fraction before splitting into feet', () => {
+    expect(showLength(11.99 * INCH, IMPERIAL)).toBe('1′ 0″');
+    expect(showLength(63.5 * INCH, IMPERIAL)).toBe('5′ 3 1/2″');
+    expect(showLength(0.19 * INCH, IMPERIAL, 'fine')).toBe('3/16″');
+    expect(showLength(0, IMPERIAL)).toBe('0″');
+  });
+
+  it('uses the locale’s digits and decimal mark', () => {
+    expect(showLength(10, METRIC)).toBe('10.00 m');
+    expect(showLength(1.005, { locale: 'de', units: 'metric' })).toBe('1,01 m');
+    expect(showNumber(12.5, 'bn', 1)).toBe('১২.৫');
+    expect(showNumber(12_500, 'en')).toBe('12\u00a0500');
+    expect(showQuantity(1.2, 'ft3', 'en')).toBe('42.4 ft³');
+  });
+
+  it('rounds a ± up, and never to zero', () => {
+    expect([0, 0.0101, 0.07].map((each) => showPlusMinus(each, METRIC))).toEqual(['±1 cm', '±2 cm', '±7 cm']);
+    expect(showPlusMinus(0.0001, IMPERIAL)).toBe('±1/4″');
+    expect(showAreaPlusMinus(0.141, METRIC)).toBe('±0.15 m²');
+  });
+
+  it('keeps feet before inches in right-to-left text', () => {
+    expect(showLength(63 * INCH, { locale: 'ar-EG', units: 'imperial' })).toBe('\u2066٥′\u200e ٣″\u2069');
+  });
+
+  it('shows no negative zero, NaN or Infinity', () => {
+    expect(showAngle(-0.01, 'en')).toBe('0.0°');
+    expect(showLength(Infinity, IMPERIAL)).toBe('–');
+    expect(showNumber(NaN, 'en')).toBe('–');
+  });
+
+  it('derives slope from the unrounded angle', () => {
+    const drain = (Math.atan(1 / 96) * 180) / Math.PI;
+    expect(showSlope(drain, 'en')).toEqual({ percent: '1.0%', ratio: '1:96', pitch: '0.13:12' });
+    expect(showSlope(45, 'en')).toEqual({ percent: '100.0%', ratio: '1:1', pitch: '12:12' });
+    expect(showSlope(0, 'en').ratio).toBe('–');
+    expect(showSlope(90, 'en').percent).toBe('–');
+  });
+});
