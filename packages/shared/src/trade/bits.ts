@@ -38,7 +38,7 @@ export const DRILLS: readonly { name: string; inches: number }[] = [...GAUGE_DRI
   (a, b) => a.inches - b.inches,
 );
 
-/** The bits for pan-head machine screws (ISO 7045, ISO 14583) and tapping screws (ISO 7049). */
+/** The bits for pan-head machine screws (ISO 7045, ISO 14583). */
 // prettier-ignore
 export const SCREW_DRIVES = table(
   ['screw', 'cross', 'sixLobe'],
@@ -46,9 +46,6 @@ export const SCREW_DRIVES = table(
     ['M2', 'PH0', 'T6'], ['M2.5', 'PH1', 'T8'], ['M3', 'PH1', 'T10'],
     ['M3.5', 'PH2', 'T15'], ['M4', 'PH2', 'T20'], ['M5', 'PH2', 'T25'],
     ['M6', 'PH3', 'T30'], ['M8', 'PH4', 'T45'], ['M10', 'PH4', 'T50'],
-    ['ST2.2', 'PH0', null], ['ST2.9', 'PH1', null], ['ST3.5', 'PH2', null],
-    ['ST4.2', 'PH2', null], ['ST4.8', 'PH2', null], ['ST5.5', 'PH3', null],
-    ['ST6.3', 'PH3', null], ['ST8', 'PH4', null], ['ST9.5', 'PH4', null],
   ],
 );
 

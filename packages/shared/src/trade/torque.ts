@@ -2,15 +2,15 @@ import { inchesOf, MM_PER_INCH } from './inches';
 import { table } from './table';
 import { METRIC_THREADS, UNIFIED_THREADS } from './threads';
 
-/** ISO 898-1 property classes, in MPa, for diameters up to `upToMm`. */
+/** ISO 898-1 property classes, in MPa. */
 // prettier-ignore
 export const METRIC_GRADES = table(
-  ['grade', 'upToMm', 'proof', 'yield', 'tensile'],
+  ['grade', 'fromMm', 'upToMm', 'proof', 'yield', 'tensile'],
   [
-    ['8.8', 16, 580, 640, 800],
-    ['8.8', 36, 600, 660, 830],
-    ['10.9', 36, 830, 940, 1040],
-    ['12.9', 36, 970, 1100, 1220],
+    ['8.8', 5, 16, 580, 640, 800],
+    ['8.8', 18, 36, 600, 660, 830],
+    ['10.9', 5, 36, 830, 940, 1040],
+    ['12.9', 5, 36, 970, 1100, 1220],
   ],
 );
 
@@ -20,17 +20,15 @@ export const SAE_GRADES = table(
   ['grade', 'from', 'to', 'proof', 'yield', 'tensile'],
   [
     ['SAE 2', '1/4', '3/4', 55000, 57000, 74000],
-    ['SAE 2', '7/8', '1-1/2', 33000, 36000, 60000],
     ['SAE 5', '1/4', '1', 85000, 92000, 120000],
-    ['SAE 5', '1-1/8', '1-1/2', 74000, 81000, 105000],
     ['SAE 8', '1/4', '1-1/2', 120000, 130000, 150000],
   ],
 );
 
 const NEWTONS_PER_POUND = 4.4482216152605;
 export const NEWTON_METRES_PER_FOOT_POUND = NEWTONS_PER_POUND * 0.3048;
-export const NUT_FACTORS = { dry: 0.2, oiled: 0.15 };
-export const SHARE_OF_PROOF_LOAD = 0.75;
+const NUT_FACTORS = { dry: 0.2, oiled: 0.15 };
+const SHARE_OF_PROOF_LOAD = 0.75;
 
 export interface BoltTorque {
   thread: string;
@@ -47,12 +45,11 @@ function tighten(thread: string, grade: string, diameterMm: number, proofN: numb
   return { thread, grade, clampN, dryNm: NUT_FACTORS.dry * frictionless, oiledNm: NUT_FACTORS.oiled * frictionless };
 }
 
-export const METRIC_TORQUES: readonly BoltTorque[] = METRIC_THREADS.filter(
-  ({ series, majorMm }) => series === 'coarse' && majorMm >= 5,
-).flatMap(({ size, majorMm, stressAreaMm2 }) =>
-  METRIC_GRADES.filter(
-    (band) => band === METRIC_GRADES.find(({ grade, upToMm }) => grade === band.grade && majorMm <= upToMm),
-  ).map(({ grade, proof }) => tighten(size, grade, majorMm, proof * stressAreaMm2)),
+export const METRIC_TORQUES: readonly BoltTorque[] = METRIC_THREADS.filter(({ series }) => series === 'coarse').flatMap(
+  ({ size, majorMm, stressAreaMm2 }) =>
+    METRIC_GRADES.filter(({ fromMm, upToMm }) => fromMm <= majorMm && majorMm <= upToMm).map(({ grade, proof }) =>
+      tighten(size, grade, majorMm, proof * stressAreaMm2),
+    ),
 );
 
 export const INCH_TORQUES: readonly BoltTorque[] = UNIFIED_THREADS.flatMap(({ size, majorIn, stressAreaIn2 }) =>

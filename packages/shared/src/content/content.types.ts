@@ -1,0 +1,55 @@
+import type { ToolId } from '../tools';
+import type { ArticleKind, LanguageCode, ReferenceCategory } from '../types';
+
+/** One language's text. docs/library.md gives the format. */
+export type ContentPack = typeof import('./locales/en.json');
+export type Label = keyof ContentPack['labels'];
+export type TableId = keyof ContentPack['tables'];
+export type WrittenId = keyof (ContentPack['glossary'] &
+  ContentPack['tools'] &
+  ContentPack['cards'] &
+  ContentPack['guides']);
+
+export interface CardFigure {
+  label: string;
+  value: string;
+  /** The same in the other system of units. */
+  converted?: string;
+}
+
+export interface Passage {
+  heading?: string;
+  text: string;
+  /** Tells how people get hurt. */
+  warns?: boolean;
+}
+
+/** A reference card or an article, ready to show: in one language, with its figures written for one locale. */
+export interface LibraryEntry {
+  /** The same in every language. Favorites and history store it, so it never changes. */
+  id: string;
+  type: 'reference' | ArticleKind;
+  /** Reference cards only. */
+  category?: ReferenceCategory;
+  /** The table, trade or family of tools that it is listed under. */
+  shelf?: { id: string; name: string };
+  title: string;
+  aliases: readonly string[];
+  /** The most useful first. */
+  figures: readonly CardFigure[];
+  /** A definition, an article's parts, a guide's steps or a card's assumptions. */
+  passages: readonly Passage[];
+  /** The standard that a card follows, and where it applies. */
+  source: readonly CardFigure[];
+  /** Everything but the title and aliases, for search. */
+  body: string;
+}
+
+export interface Library {
+  language: LanguageCode;
+  entries: readonly LibraryEntry[];
+  find(id: string): LibraryEntry | undefined;
+  relatedTo(entry: LibraryEntry): LibraryEntry[];
+  /** The app's own tools that help with it. */
+  toolsFor(entry: LibraryEntry): readonly ToolId[];
+}

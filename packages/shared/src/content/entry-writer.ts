@@ -1,0 +1,154 @@
+import { keepInOrder } from '../units/show-number';
+import type { CardFigure, ContentPack, Label, LibraryEntry, Passage, WrittenId } from './content.types';
+import { GLOSSARY_SHELVES, TOOL_CARDS, TOOL_SHELVES } from './shelves';
+import { FigureWriter } from './tables/figure-writer';
+import { SAFETY_LIMITS } from './tables/safety-limits';
+import type { CardTable, Field, TableRow } from './tables/table.types';
+
+const TOOL_HEADINGS = ['purpose', 'use', 'mistake', 'danger'] as const;
+
+interface TableCard {
+  entry: LibraryEntry;
+  bolt?: string;
+  related: readonly WrittenId[];
+}
+
+type Parts = Pick<LibraryEntry, 'id' | 'type' | 'title' | 'passages'> & Partial<LibraryEntry>;
+
+function finish(parts: Parts, keywords = ''): LibraryEntry {
+  const entry = { aliases: [], figures: [], source: [], ...parts };
+  const lines = [
+    ...entry.figures.map(({ label, value, converted }) => `${label}: ${value}${converted ? ` (${converted})` : ''}`),
+    ...entry.passages.map(({ text }) => text),
+    entry.source[0]?.value,
+    entry.shelf?.name,
+    keywords,
+  ];
+  return { ...entry, body: lines.filter(Boolean).join('\n') };
+}
+
+/** Reads `[title, aliases, ...paragraphs]`. Aliases may be separated by any script's comma. */
+function written([title, aliases, ...paragraphs]: string[]): Pick<LibraryEntry, 'title' | 'aliases' | 'passages'> {
+  return {
+    title,
+    aliases: aliases
+      .split(/[,،、，]/)
+      .map((alias) => alias.trim())
+      .filter(Boolean),
+    passages: paragraphs.map((text) => ({ text })),
+  };
+}
+
+/** Made of characters that are safe in an address: `#10-24 UNC` gives `no10-24-UNC`. */
+function rowId(table: CardTable, { key, size, kind }: TableRow): string {
+  return [table.id, key ?? size, kind]
+    .filter(Boolean)
+    .join('-')
+    .replace('#', 'no')
+    .replace('×', 'x')
+    .replace(/[./]/g, '_')
+    .replace(/\W+/g, '-')
+    .replace(/-$/, '');
+}
+
+/** Puts one language's text together with the figures. */
+export class EntryWriter {
+  private readonly write: FigureWriter;
+
+  constructor(
+    private readonly pack: ContentPack,
+    private readonly locale: string,
+  ) {
+    this.write = new FigureWriter(locale);
+  }
+
+  articles(): LibraryEntry[] {
+    const { glossary, tools, guides, labels } = this.pack;
+    const headed = (passages: readonly Passage[]): Passage[] =>
+      passages.map(({ text }, index) => ({
+        heading: labels[TOOL_HEADINGS[index]],
+        text,
+        warns: TOOL_HEADINGS[index] === 'danger',
+      }));
+    return [
+      ...Object.entries(TOOL_SHELVES).flatMap(([shelf, ids]) =>
+        ids.map((id) => {
+          const text = written(tools[id]);
+          return finish({ id, type: 'tool', shelf: this.shelf(shelf), ...text, passages: headed(text.passages) });
+        }),
+      ),
+      ...Object.entries(GLOSSARY_SHELVES).flatMap(([shelf, ids]) =>
+        ids.map((id) => finish({ id, type: 'glossary', shelf: this.shelf(shelf), ...written(glossary[id]) })),
+      ),
+      ...Object.entries(guides).map(([id, text]) => finish({ id, type: 'guide', ...written(text) })),
+    ];
+  }
+
+  writtenCards(): LibraryEntry[] {
+    const { cards, labels } = this.pack;
+    return (Object.keys(cards) as (keyof typeof cards)[]).map((id) => {
+      const text = written(cards[id]);
+      const limits = SAFETY_LIMITS[id];
+      const card = {
+        id,
+        type: 'reference',
+        ...text,
+        figures: this.figures(limits?.fields(this.write) ?? []),
+        source: limits
+          ? this.source(this.inOrder(limits.standard), limits.regions)
+          : this.source(labels.practice, ['world']),
+      } as const;
+      return TOOL_CARDS.includes(id)
+        ? finish({ ...card, category: 'tools', shelf: this.shelf('choosing') })
+        : finish({ ...card, category: 'safety', passages: [...text.passages, { text: labels.localRules }] });
+    });
+  }
+
+  tableCards(table: CardTable): TableCard[] {
+    const [name, keywords, pattern] = this.pack.tables[table.id];
+    const shelf = { id: table.id, name };
+    const passages = this.pack.tables[table.notesOf ?? table.id].slice(3).map((text) => ({ text }));
+    return table.rows(this.write).map((row) => {
+      const { standard, region } = row.origin ?? table;
+      const parts: Parts = {
+        id: rowId(table, row),
+        type: 'reference',
+        category: table.category,
+        shelf,
+        title: pattern.replace(/\{\{(size|kind)\}\}/g, (_, part: 'size' | 'kind') => this.inOrder(row[part] ?? '')),
+        figures: this.figures(row.fields),
+        passages,
+        source: this.source(this.inOrder(standard), [region]),
+      };
+      return { entry: finish(parts, keywords), bolt: row.bolt, related: table.related };
+    });
+  }
+
+  private inOrder(text: string): string {
+    return keepInOrder(text, this.locale);
+  }
+
+  private shelf(id: string): LibraryEntry['shelf'] {
+    return { id, name: this.pack.labels[id as Label] };
+  }
+
+  private figures(fields: readonly Field[]): CardFigure[] {
+    return fields.flatMap(([label, amount, qualifier]) => {
+      if (!amount) return [];
+      const names = [label && this.pack.labels[label], qualifier && this.inOrder(qualifier)];
+      return {
+        label: names.filter(Boolean).join(' · '),
+        value: this.inOrder(amount.value),
+        converted: amount.converted && this.inOrder(amount.converted),
+      };
+    });
+  }
+
+  private source(standard: string, regions: readonly Label[]): CardFigure[] {
+    const { labels } = this.pack;
+    return [
+      { label: labels.standard, value: standard },
+      { label: labels.region, value: regions.map((region) => labels[region]).join(' · ') },
+    ];
+  }
+}

@@ -1,0 +1,2 @@
+export type { CardFigure, Library, LibraryEntry, Passage } from './content.types';
+export * from './load-library';

@@ -1,0 +1,104 @@
+import { describe, expect, it } from 'vitest';
+import { findTool } from '../tools';
+import { REFERENCE_CATEGORIES } from '../types';
+import { buildLibrary } from './build-library';
+import { loadLibrary } from './load-library';
+import english from './locales/en.json';
+
+const library = await loadLibrary('en');
+const ofType = (type: string) => library.entries.filter((entry) => entry.type === type);
+const figuresOf = (id: string, from = library) =>
+  Object.fromEntries(from.find(id)!.figures.map(({ label, value }) => [label, value]));
+
+describe('the bundled library', () => {
+  it('has the promised breadth', () => {
+    expect(ofType('reference').length).toBeGreaterThanOrEqual(600);
+    expect(new Set(ofType('reference').map(({ category }) => category))).toEqual(new Set(REFERENCE_CATEGORIES));
+    expect(library.entries.filter(({ category }) => category === 'safety').length).toBeGreaterThanOrEqual(20);
+    expect(ofType('glossary').length).toBeGreaterThanOrEqual(150);
+    expect(ofType('tool').length).toBeGreaterThanOrEqual(60);
+    expect(ofType('guide')).toHaveLength(12);
+  });
+
+  it('lists every written entry once, under an id that is safe in an address', () => {
+    const ids = library.entries.map(({ id }) => id);
+    expect(ids.filter((id, index) => ids.indexOf(id) !== index || !/^[\w-]+$/.test(id))).toEqual([]);
+    const { glossary, tools, cards, guides } = english;
+    expect([glossary, tools, cards, guides].flatMap(Object.keys).filter((id) => !library.find(id))).toEqual([]);
+  });
+
+  it('gives each title and alias to one entry only', () => {
+    const names = library.entries
+      .flatMap(({ title, aliases }) => [title, ...aliases])
+      .map((name) => name.toLowerCase());
+    expect(names.filter((name, index) => names.indexOf(name) !== index)).toEqual([]);
+  });
+
+  it('uses every label', () => {
+    const shown = JSON.stringify(library.entries);
+    expect(Object.values(english.labels).filter((label) => !shown.includes(`"${label}`))).toEqual([]);
+  });
+
+  it('names the standard, the region and the assumptions on every card, with no gap in the text', () => {
+    for (const card of ofType('reference')) {
+      expect(
+        card.source.map(({ value }) => value.length > 0),
+        card.id,
+      ).toEqual([true, true]);
+      expect(card.passages.length, card.id).toBeGreaterThan(0);
+      expect(`${card.title} ${card.body}`, card.id).not.toMatch(/\{\{|undefined|null|NaN/);
+    }
+  });
+
+  it('gives each tool its purpose, use, mistake and hazard', () => {
+    for (const { passages } of ofType('tool')) {
+      expect(passages.map(({ heading }) => heading)).toEqual([
+        'What it is for',
+        'How to use it',
+        'The usual mistake',
+        'Hazard',
+      ]);
+    }
+  });
+
+  it('leads from every entry to others, and from every guide to a tool of the app', () => {
+    expect(library.entries.filter((entry) => library.relatedTo(entry).length === 0).map(({ id }) => id)).toEqual([]);
+    for (const guide of ofType('guide')) expect(library.toolsFor(guide).filter(findTool).length).toBeGreaterThan(0);
+    const related = library.relatedTo(library.find('metricThread-M8x1_25')!).map(({ title }) => title);
+    expect(related).toEqual(expect.arrayContaining(['Wrench for M8 bolt', 'Torque for M8 bolt, class 8.8']));
+  });
+
+  it.each([
+    ['metricThread-M8x1_25', { 'Tap drill': '6.8 mm', 'Clearance hole': '9 mm' }],
+    ['inchThread-1_4-20-UNC', { 'Tap drill': '#7', 'Clearance hole': '9/32″' }],
+    ['metricWrench-M10', { 'Across flats · ISO': '16 mm', 'Across flats · DIN': '17 mm' }],
+    ['metricWrench-M8', { 'Across flats': '13 mm' }],
+    ['metricSocket-19', { 'Fits bolt': 'M12 DIN', 'Nearest inch size': '3/4″', Difference: '0.05 mm' }],
+    ['metricTorque-M12-8_8', { Dry: '88 N·m', Oiled: '66 N·m' }],
+    ['inchTorque-1_2-13-SAE-5', { Dry: '75.4 lbf·ft' }],
+    ['awgCopper-12-AWG', { 'Largest breaker': '20 A', 'Ampacity · 75 °C': '25 A' }],
+    ['metricCopper-2_5-PVC', { '2 loaded conductors · C': '27 A', '3 loaded conductors · A1': '18 A' }],
+    ['conduit-1_2-EMT', { 'Most wires · 12 AWG THHN': '9', 'Usable area, 3 or more wires': '0.122 in²' }],
+    ['conduit-1_2-PVC-80', { 'Most wires · 6 AWG THHN': '1' }],
+    ['inchTube-3_4-L', { 'Inside diameter': '0.785″', 'Water content': '0.312 L/m' }],
+    ['trench', { 'Protection needed from': '5 ft' }],
+  ])('shows the figures of %s', (id, figures) => {
+    expect(figuresOf(id)).toMatchObject(figures);
+  });
+
+  it('writes numbers for the locale, and leaves names and ids alone', () => {
+    const german = buildLibrary(english, 'de', 'de');
+    expect(german.entries.map(({ id }) => id)).toEqual(library.entries.map(({ id }) => id));
+    expect(german.find('metricCopper-2_5-PVC')!.title).toBe('2,5 mm² copper cable, PVC');
+    expect(german.find('metricTorque-M8-8_8')!.title).toContain('8.8');
+    expect(figuresOf('metricThread-M8x1_25', german)['Tap drill']).toBe('6,8 mm');
+  });
+
+  it('keeps sizes in their order inside right-to-left text', () => {
+    const persian = buildLibrary(english, 'fa', 'fa');
+    expect(persian.entries.map(({ id }) => id)).toEqual(library.entries.map(({ id }) => id));
+    expect(persian.find('metricThread-M8x1_25')!.title).toContain('\u2066M8×1.25\u2069');
+    expect(persian.find('inchSocket-1_2')!.title).toContain('\u20661/2″\u2069');
+    expect(figuresOf('metricThread-M8x1_25', persian)['Tap drill']).toBe('\u2066۶٫۸\u200e mm\u2069');
+  });
+});

@@ -1,0 +1,26 @@
+import type { LanguageCode } from '../types';
+import type { ContentPack, Library } from './content.types';
+
+type LoadPack = () => Promise<{ default: ContentPack }>;
+
+// The bundler finds a file only by its literal path, so each language has a line.
+const PACKS: { en: LoadPack } & Partial<Record<LanguageCode, LoadPack>> = {
+  en: () => import('./locales/en.json'),
+};
+
+const libraries = new Map<string, Promise<Library>>();
+
+/** Loads one language's text, and the figures, on first use. `locale` decides how numbers are written. */
+export function loadLibrary(language: LanguageCode, locale: string = language): Promise<Library> {
+  const key = `${language} ${locale}`;
+  let library = libraries.get(key);
+  if (!library) {
+    library = Promise.all([(PACKS[language] ?? PACKS.en)(), import('./build-library')]).then(
+      ([pack, { buildLibrary }]) => buildLibrary(pack.default, language, locale),
+    );
+    libraries.set(key, library);
+    // A load that failed can be tried again.
+    library.catch(() => libraries.delete(key));
+  }
+  return library;
+}

@@ -1,0 +1,151 @@
+import {
+  AWG_WIRES,
+  CONDUIT_FILL,
+  CONDUITS,
+  IEC_AMBIENT,
+  IEC_BREAKERS,
+  IEC_GROUPING,
+  METRIC_AMPACITY,
+  METRIC_WIRES,
+  NEC_AMBIENT,
+  NEC_BREAKERS,
+  NEC_GROUPING,
+} from '../../trade';
+import { FOOT } from '../../units/unit-table';
+import { inchName, type FigureWriter } from './figure-writer';
+import type { CardTable, Field, Origin, TableRow } from './table.types';
+
+const NEC: Origin = { standard: 'NEC 2023', region: 'us' };
+const IEC: Origin = { standard: 'IEC 60364-5-52', region: 'world' };
+const WIRE = { category: 'wire', related: ['ampacity', 'voltageDrop', 'chooseCable'] } as const;
+const METHODS = ['A1', 'B1', 'B2', 'C'] as const;
+
+function metricRows(write: FigureWriter, metal: 'Cu' | 'Al'): TableRow[] {
+  const ratings = METRIC_AMPACITY.filter((row) => row.metal === metal);
+  return ratings
+    .filter(({ loaded }) => loaded === 2)
+    .map(({ areaMm2, insulation }) => {
+      const wire = METRIC_WIRES.find((row) => row.areaMm2 === areaMm2);
+      const amps = ratings
+        .filter((row) => row.areaMm2 === areaMm2 && row.insulation === insulation)
+        .flatMap((row) =>
+          METHODS.map((method): Field => [
+            row.loaded === 2 ? 'twoLoaded' : 'threeLoaded',
+            write.plain(row[method], 'A'),
+            method,
+          ]),
+        );
+      const ohms = wire?.[metal === 'Cu' ? 'cuOhmPerKm' : 'alOhmPerKm'] ?? null;
+      return {
+        key: `${areaMm2}`,
+        size: `${write.number(areaMm2)} mm²`,
+        kind: insulation,
+        fields: [...amps, ['resistance', write.plain(ohms, 'Ω/km'), '20 °C']],
+      };
+    });
+}
+
+function awgRows(write: FigureWriter, metal: 'cu' | 'al'): TableRow[] {
+  return AWG_WIRES.flatMap((wire): TableRow[] => {
+    const ohms = wire[`${metal}OhmPerKft`];
+    if (ohms === null) return [];
+    const resistance = { value: `${write.number(ohms)} Ω/kft`, converted: `${write.about(ohms / FOOT)} Ω/km` };
+    const fields: Field[] = [
+      // The cap leads, because a small wire may not be protected at its full ampacity.
+      ['maxBreaker', write.plain(wire[`${metal}Breaker`], 'A')],
+      ...([60, 75, 90] as const).map((c): Field => ['ampacity', write.plain(wire[`${metal}${c}`], 'A'), `${c} °C`]),
+      ['resistance', resistance, '75 °C'],
+      ['area', write.plain(wire.areaMm2, 'mm²')],
+    ];
+    return [{ size: `${wire.size} ${wire.unit}`, fields }];
+  });
+}
+
+function factor(write: FigureWriter, upTo: number, unit: string, value: number): Field {
+  return [null, write.plain(value), `≤ ${write.number(upTo)} ${unit}`.trim()];
+}
+
+function breakerRow(write: FigureWriter, kind: string, origin: Origin, ratings: readonly number[]): TableRow {
+  const value = `${ratings.map((amps) => write.number(amps)).join(' · ')} A`;
+  return { kind, origin, fields: [['ratings', { value }]] };
+}
+
+function mostWires(boreArea: number, wireArea: number): number {
+  const many = Math.floor((boreArea * CONDUIT_FILL.moreWires) / wireArea);
+  if (many >= 3) return many;
+  if (2 * wireArea <= boreArea * CONDUIT_FILL.twoWires) return 2;
+  return wireArea <= boreArea * CONDUIT_FILL.oneWire ? 1 : 0;
+}
+
+export const ELECTRICAL_TABLES: readonly CardTable[] = [
+  { id: 'metricCopper', ...WIRE, ...IEC, rows: (write) => metricRows(write, 'Cu') },
+  { id: 'awgCopper', ...WIRE, ...NEC, rows: (write) => awgRows(write, 'cu') },
+  { id: 'metricAluminum', ...WIRE, ...IEC, notesOf: 'metricCopper', rows: (write) => metricRows(write, 'Al') },
+  { id: 'awgAluminum', ...WIRE, ...NEC, notesOf: 'awgCopper', rows: (write) => awgRows(write, 'al') },
+  {
+    id: 'ambient',
+    ...WIRE,
+    ...IEC,
+    rows: (write) => [
+      ...(['PVC', 'XLPE'] as const).map((insulation) => ({
+        kind: `IEC ${insulation}`,
+        fields: IEC_AMBIENT.map((row) => factor(write, row.upToC, '°C', row[insulation])),
+      })),
+      ...([60, 75, 90] as const).map((rating) => ({
+        kind: `NEC ${rating} °C`,
+        origin: NEC,
+        fields: NEC_AMBIENT.map((row) => factor(write, row.upToC, '°C', row[`factor${rating}`])),
+      })),
+    ],
+  },
+  {
+    id: 'grouping',
+    ...WIRE,
+    ...IEC,
+    rows: (write) => [
+      { kind: 'IEC', fields: IEC_GROUPING.map((row) => factor(write, row.upToCircuits, '', row.factor)) },
+      {
+        kind: 'NEC',
+        origin: NEC,
+        fields: NEC_GROUPING.map((row) => factor(write, row.upToConductors, '', row.factor)),
+      },
+    ],
+  },
+  {
+    id: 'breakers',
+    category: 'wire',
+    ...NEC,
+    related: ['breaker', 'fuse', 'rcd'],
+    rows: (write) => [
+      breakerRow(write, 'IEC', { standard: 'IEC 60898-1, IEC 60947-2', region: 'world' }, IEC_BREAKERS),
+      breakerRow(write, 'NEC', NEC, NEC_BREAKERS),
+    ],
+  },
+  {
+    id: 'conduit',
+    category: 'conduit',
+    ...NEC,
+    related: ['conduit', 'cable', 'junctionBox'],
+    rows: (write) =>
+      CONDUITS.map(({ type, size, designator, boreIn }) => {
+        const area = Math.PI * (boreIn / 2) ** 2;
+        const counts = AWG_WIRES.slice(0, 5).map((wire): Field => [
+          'wires',
+          write.plain(mostWires(area, wire.thhnIn2)),
+          `${wire.size} AWG THHN`,
+        ]);
+        return {
+          size: inchName(size),
+          kind: type,
+          fields: [
+            ['inside', write.inches(boreIn)],
+            ['fillMore', write.squareInches(area * CONDUIT_FILL.moreWires)],
+            ['fillTwo', write.squareInches(area * CONDUIT_FILL.twoWires)],
+            ['fillOne', write.squareInches(area * CONDUIT_FILL.oneWire)],
+            ...counts,
+            ['designator', write.name(`${designator}`)],
+          ],
+        };
+      }),
+  },
+];

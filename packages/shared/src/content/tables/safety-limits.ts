@@ -1,0 +1,57 @@
+import type { ContentPack } from '../content.types';
+import type { FigureWriter } from './figure-writer';
+import type { Field, Origin } from './table.types';
+
+interface Limits {
+  standard: string;
+  regions: readonly Origin['region'][];
+  fields(write: FigureWriter): Field[];
+}
+
+/** The legal limits on some safety cards. The other cards are general practice, and say so. */
+export const SAFETY_LIMITS: Partial<Record<keyof ContentPack['cards'], Limits>> = {
+  height: {
+    standard: 'OSHA 1926.501, 1926.502',
+    regions: ['us'],
+    fields: (write) => [
+      ['protectFrom', write.feet(6)],
+      [
+        'railHeight',
+        {
+          value: `${write.number(39)}″ – ${write.number(45)}″`,
+          converted: `${write.number(0.99)} m – ${write.number(1.14)} m`,
+        },
+      ],
+      ['anchorLoad', { value: `${write.number(5000)} lbf`, converted: `${write.number(22.2)} kN` }],
+    ],
+  },
+  ladderSafety: {
+    standard: 'OSHA 1926.1053',
+    regions: ['us'],
+    fields: (write) => [
+      ['lean', { value: `${write.number(4)} : ${write.number(1)}` }],
+      ['aboveLanding', write.feet(3)],
+    ],
+  },
+  scaffold: { standard: 'OSHA 1926.451', regions: ['us'], fields: (write) => [['protectFrom', write.feet(10)]] },
+  trench: {
+    standard: 'OSHA 1926.651, 1926.652',
+    regions: ['us'],
+    fields: (write) => [
+      ['protectFrom', write.feet(5)],
+      ['exitFrom', write.feet(4)],
+      ['exitWithin', write.feet(25)],
+      ['spoil', write.feet(2)],
+    ],
+  },
+  confined: { standard: 'OSHA 1910.146', regions: ['us'], fields: (write) => [['oxygen', write.plain(19.5, '%')]] },
+  noise: {
+    standard: '2003/10/EC, NIOSH, OSHA',
+    regions: ['europe', 'us'],
+    fields: (write) => [
+      ['noiseAction', write.plain(85, 'dB(A)'), '2003/10/EC, 8 h'],
+      ['noiseLimit', write.plain(85, 'dB(A)'), 'NIOSH'],
+      ['noiseLimit', write.plain(90, 'dB(A)'), 'OSHA'],
+    ],
+  },
+};

@@ -1,0 +1,32 @@
+import type { ReferenceCategory } from '../../types';
+import type { Label, TableId, WrittenId } from '../content.types';
+import type { Amount, FigureWriter } from './figure-writer';
+
+/** A label, its amount, and an untranslated qualifier such as "ISO". A null amount leaves the line out. */
+export type Field = readonly [label: Label | null, amount: Amount | null, qualifier?: string];
+
+export interface Origin {
+  standard: string;
+  region: 'us' | 'europe' | 'world';
+}
+
+export interface TableRow {
+  /** Makes the id, for a size that is written differently in some locales. */
+  key?: string;
+  size?: string;
+  kind?: string;
+  /** The thread that it is about. Cards for the same one are related. */
+  bolt?: string;
+  origin?: Origin;
+  fields: readonly Field[];
+}
+
+/** Reference cards that share a title pattern and assumptions. */
+export interface CardTable extends Origin {
+  id: TableId;
+  category: ReferenceCategory;
+  /** The table whose assumptions hold for this one too. */
+  notesOf?: TableId;
+  related: readonly WrittenId[];
+  rows(write: FigureWriter): TableRow[];
+}
