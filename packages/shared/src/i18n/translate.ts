@@ -1,4 +1,4 @@
-import { createInstance } from 'i18next';
+import { createInstance, type i18n } from 'i18next';
 import type { LanguageCode } from '../types';
 import { ENGLISH } from './english';
 
@@ -11,17 +11,34 @@ export type MessageKey = {
   [Group in keyof Messages]: `${Group}.${WithoutPlural<keyof Messages[Group] & string>}`;
 }[keyof Messages];
 
+/** Gives plain text: whoever puts it into HTML or SVG escapes it there. */
 export type Translate = (key: MessageKey, values?: Record<string, string | number>) => string;
 
-/** Gives plain text: whoever puts it into HTML or SVG escapes it there. */
-export async function loadTranslate(language: LanguageCode): Promise<Translate> {
-  const i18n = createInstance();
-  await i18n.init({
+/** One language's interface strings. */
+export type MessagePack = i18n;
+
+export async function loadMessages(language: LanguageCode): Promise<MessagePack> {
+  const pack = createInstance();
+  await pack.init({
     lng: language,
     fallbackLng: 'en',
     resources: { en: { translation: ENGLISH } },
     interpolation: { escapeValue: false },
     showSupportNotice: false,
   });
-  return (key, values) => i18n.t(key, { count: values?.count as number | undefined, replace: values });
+  return pack;
+}
+
+const translators = new WeakMap<MessagePack, Translate>();
+
+/** The same function each time for one pack. */
+export function translateWith(pack: MessagePack): Translate {
+  const translate: Translate =
+    translators.get(pack) ?? ((key, values) => pack.t(key, { count: values?.count as number, replace: values }));
+  translators.set(pack, translate);
+  return translate;
+}
+
+export async function loadTranslate(language: LanguageCode): Promise<Translate> {
+  return translateWith(await loadMessages(language));
 }

@@ -44,6 +44,8 @@ export interface KitTool {
   id: ToolId;
   group: ToolGroup;
   destination: Destination;
+  /** AR measuring is not: it has a card of its own on Home. */
+  pinnable: boolean;
   name: MessageKey;
   /** One line on what it is for. */
   purpose: MessageKey;
@@ -57,6 +59,7 @@ export const KIT_TOOLS: readonly KitTool[] = Object.entries(DESTINATIONS).flatMa
     id,
     group: group as ToolGroup,
     destination,
+    pinnable: id !== 'ar',
     name: `toolName.${id}` as const,
     purpose: `toolPurpose.${id}` as const,
     keywords: `toolKeywords.${id}` as const,

@@ -1,0 +1,5 @@
+import './src/device/plural-rules';
+import { registerRootComponent } from 'expo';
+import App from './src/App';
+
+registerRootComponent(App);

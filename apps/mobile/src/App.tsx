@@ -1,0 +1,52 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { RecordStore } from '@jobsite/shared/records';
+import { loadAsync as loadFonts } from 'expo-font';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Directed } from './components/base';
+import { PLATFORM_DEVICES } from './device';
+import { useLook } from './hooks/useLook';
+import { ScreenStack } from './navigation/ScreenStack';
+import { MessagesProvider } from './providers/MessagesProvider';
+import { openFileStore } from './storage/file-store';
+import { openKeyValues } from './storage/key-values';
+import { installRuntime } from './stores/runtime';
+import { loadSettings } from './stores/settings-store';
+import { FONT_FILES } from './theme';
+
+installRuntime({
+  records: new RecordStore(openKeyValues('records')),
+  small: new RecordStore(openKeyValues('small')),
+  files: openFileStore(),
+  devices: PLATFORM_DEVICES,
+});
+
+void preventAutoHideAsync();
+// Without its fonts the app still works, in the system's.
+const fontsTried = loadFonts({ ...FONT_FILES, ...MaterialCommunityIcons.font }).catch(() => undefined);
+const starting = Promise.all([loadSettings(), fontsTried]);
+
+function StartedApp(): ReactElement {
+  const { rightToLeft } = useLook();
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <MessagesProvider>
+        <StatusBar style="light" />
+        <Directed direction={rightToLeft ? 'rtl' : 'ltr'} style={styles.root}>
+          <ScreenStack />
+        </Directed>
+      </MessagesProvider>
+    </SafeAreaProvider>
+  );
+}
+
+export default function App(): ReactElement | null {
+  const [started, setStarted] = useState(false);
+  useEffect(() => void starting.then(() => setStarted(true)), []);
+  return started ? <StartedApp /> : null;
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,0 +1,97 @@
+import { useEffect, useId, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Animated, BackHandler, KeyboardAvoidingView, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { lookStyles } from '../../hooks/useLook';
+import { useText } from '../../hooks/useText';
+import { setOverlayLayer } from '../../stores/overlay-store';
+import { CORNER, FIXED_COLORS, GAP } from '../../theme';
+import { GlyphButton } from './GlyphButton';
+import { Txt } from './Txt';
+
+interface BottomPanelProps {
+  title: string;
+  onClose: () => void;
+  /** True while it holds typed text: then a stray touch beside it does not close it. */
+  holdsInput?: boolean;
+  /** False hands the children a fixed, tall room, for a `CardList`. */
+  scrolls?: boolean;
+  testID: string;
+  children?: ReactNode;
+}
+
+/**
+ * A sheet that slides up over a scrim for as long as it is rendered. It may be rendered anywhere: `OverlayOutlet` draws
+ * it, so its children see the app's stores but not the context of the screen that opened it.
+ */
+export function BottomPanel(props: BottomPanelProps): null {
+  const id = useId();
+  useLayoutEffect(() => setOverlayLayer(id, <PanelLayer {...props} />));
+  useLayoutEffect(() => () => setOverlayLayer(id, null), [id]);
+  return null;
+}
+
+export function PanelLayer(props: BottomPanelProps): ReactElement {
+  const { title, onClose, holdsInput, scrolls = true, testID, children } = props;
+  const t = useText();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [slide] = useState(() => new Animated.Value(40));
+
+  useEffect(() => {
+    Animated.timing(slide, { toValue: 0, duration: 120, useNativeDriver: Platform.OS !== 'web' }).start();
+  }, [slide]);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onClose]);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + GAP.xl }]}>
+      <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={holdsInput ? undefined : onClose} />
+      <Animated.View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        testID={testID}
+        style={[styles.panel, !scrolls && styles.fills, { paddingBottom: insets.bottom, transform: [{ translateY: slide }] }]}
+      >
+        <View style={styles.grabBar} />
+        <View style={styles.titleRow}>
+          <Txt kind="heading" role="heading" style={styles.fills}>
+            {title}
+          </Txt>
+          <GlyphButton icon="close" label={t('common.close')} testID="panel-close-btn" onPress={onClose} />
+        </View>
+        {scrolls ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fills}>{children}</View>
+        )}
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = lookStyles(({ colors }) => ({
+  scrim: { position: 'absolute', inset: 0, justifyContent: 'flex-end', backgroundColor: FIXED_COLORS.scrim },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 560,
+    alignSelf: 'center',
+    backgroundColor: colors.page,
+    borderTopStartRadius: CORNER.round,
+    borderTopEndRadius: CORNER.round,
+  },
+  grabBar: { width: 40, height: 4, borderRadius: 2, marginTop: GAP.sm, alignSelf: 'center', backgroundColor: colors.outline },
+  titleRow: { flexDirection: 'row', alignItems: 'center', paddingStart: GAP.lg, paddingEnd: GAP.xs, paddingTop: GAP.xs },
+  fills: { flex: 1 },
+  content: { padding: GAP.lg, paddingTop: GAP.sm, gap: GAP.md },
+}));

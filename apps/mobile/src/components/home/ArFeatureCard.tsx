@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
+import { lookStyles } from '../../hooks/useLook';
+import { useText } from '../../hooks/useText';
+import { goTo } from '../../stores/router';
+import { CORNER, FIXED_COLORS, GAP } from '../../theme';
+import { Glyph, Tap, Txt } from '../base';
+
+const { white, signal, softWhite, wash } = FIXED_COLORS;
+
+export function ArFeatureCard(): ReactElement {
+  const t = useText();
+  const styles = useStyles();
+  return (
+    <Tap testID="tool-ar-tile" style={styles.card} onPress={() => goTo({ screen: 'ArMeasure' })}>
+      <Svg aria-hidden width={76} height={76} viewBox="0 0 76 76">
+        <Path d="M4 60 30 46 72 54 52 74Z" fill={wash} />
+        <Path d="M30 46V6M4 60 30 46 72 54" stroke={white} strokeOpacity={0.55} strokeWidth={2} fill="none" />
+        <Path d="M12 56 54 28" stroke={signal} strokeWidth={4} strokeLinecap="round" />
+        <Circle cx={12} cy={56} r={6} fill={signal} />
+        <Circle cx={54} cy={28} r={4} fill={signal} />
+        <Circle cx={54} cy={28} r={13} stroke={white} strokeWidth={3} fill="none" />
+        <Path d="M54 9v9M54 38v9M35 28h9M64 28h9" stroke={white} strokeWidth={3} strokeLinecap="round" />
+      </Svg>
+      <View style={styles.words}>
+        <Txt kind="heading" tone="white">
+          {t('toolName.ar')}
+        </Txt>
+        <Txt kind="caption" style={styles.purpose}>
+          {t('toolPurpose.ar')}
+        </Txt>
+      </View>
+      <Glyph name="chevron-right" tone="white" size={28} />
+    </Tap>
+  );
+}
+
+const useStyles = lookStyles(({ colors }) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP.md,
+    paddingVertical: GAP.lg,
+    paddingStart: GAP.lg,
+    paddingEnd: GAP.sm,
+    borderRadius: CORNER.card,
+    backgroundColor: colors.feature,
+  },
+  words: { flex: 1, gap: 2 },
+  purpose: { color: softWhite },
+}));

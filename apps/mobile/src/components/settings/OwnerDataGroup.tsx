@@ -1,0 +1,3 @@
+export function OwnerDataGroup(): null {
+  return null;
+}

@@ -1,0 +1,26 @@
+import { arDevices } from './ar';
+import { planDevices } from './plans';
+import { reportDevices } from './reports';
+import { sensorDevices } from './sensors';
+import { voiceDevices } from './voice';
+
+/** The real adapters of this platform, by feature. Each feature's modules load when it is first used. */
+export const PLATFORM_DEVICES = {
+  get ar(): typeof arDevices {
+    return arDevices;
+  },
+  get sensors(): typeof sensorDevices {
+    return sensorDevices;
+  },
+  get voice(): typeof voiceDevices {
+    return voiceDevices;
+  },
+  get plans(): typeof planDevices {
+    return planDevices;
+  },
+  get reports(): typeof reportDevices {
+    return reportDevices;
+  },
+};
+
+export type Devices = typeof PLATFORM_DEVICES;

@@ -1,0 +1,4 @@
+// A page may not open its browser's settings.
+export async function openSystemSettings(): Promise<boolean> {
+  return false;
+}

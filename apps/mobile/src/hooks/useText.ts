@@ -1,0 +1,7 @@
+import { translateWith, type Translate } from '@jobsite/shared/i18n';
+import { useContext } from 'react';
+import { I18nContext } from 'react-i18next';
+
+export function useText(): Translate {
+  return translateWith(useContext(I18nContext).i18n);
+}

@@ -1,0 +1,67 @@
+import type { ScreenName } from '@jobsite/shared/types';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { useMemo, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { OverlayOutlet } from '../components/base';
+import { CrashGuard } from '../components/base/CrashGuard';
+import { useLook } from '../hooks/useLook';
+import { useText } from '../hooks/useText';
+import { router } from '../stores/router';
+import { ADDRESS_RULES } from './address';
+import { ALL_SCREENS } from './screen-table';
+import { TAB_ROUTES, TabStrip } from './TabStrip';
+
+const Pages = createNativeStackNavigator();
+const Tabs = createBottomTabNavigator();
+
+// Each screen draws its own header, which wraps where a native one would cut a long title off.
+const OPTIONS = { headerShown: false, freezeOnBlur: false };
+const SCREENS = ALL_SCREENS as Record<ScreenName, () => ComponentType>;
+
+function guarded({ children }: { children: ReactNode }): ReactElement {
+  return <CrashGuard>{children}</CrashGuard>;
+}
+
+function TabPages(): ReactElement {
+  return (
+    <Tabs.Navigator screenOptions={OPTIONS} screenLayout={guarded} tabBar={(props) => <TabStrip {...props} />}>
+      {Object.entries(TAB_ROUTES)
+        .filter(([, { screen }]) => screen in SCREENS)
+        .map(([name, { screen }]) => (
+          <Tabs.Screen key={name} name={name} getComponent={SCREENS[screen]} />
+        ))}
+    </Tabs.Navigator>
+  );
+}
+
+export function ScreenStack(): ReactElement {
+  const t = useText();
+  const { colors, name, rightToLeft } = useLook();
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, dark: name === 'dark', colors: { ...DefaultTheme.colors, background: colors.page } }),
+    [name, colors],
+  );
+
+  return (
+    <NavigationContainer
+      ref={router}
+      theme={theme}
+      direction={rightToLeft ? 'rtl' : 'ltr'}
+      linking={ADDRESS_RULES}
+      documentTitle={{ formatter: () => t('common.appName') }}
+      onReady={hideSplash}
+    >
+      <Pages.Navigator screenOptions={OPTIONS} screenLayout={guarded}>
+        <Pages.Screen name="Tabs" component={TabPages} />
+        {Object.entries(SCREENS)
+          .filter(([screen]) => !(screen in TAB_ROUTES))
+          .map(([screen, load]) => (
+            <Pages.Screen key={screen} name={screen} getComponent={load} />
+          ))}
+      </Pages.Navigator>
+      <OverlayOutlet />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,10 @@
+// In a browser, a picked file is a blob address and no copy is made.
+export async function readCached(uri: string): Promise<Uint8Array> {
+  return new Uint8Array(await (await fetch(uri)).arrayBuffer());
+}
+
+export function dropCached(uri: string): void {
+  URL.revokeObjectURL(uri);
+}
+
+export function emptyCache(): void {}

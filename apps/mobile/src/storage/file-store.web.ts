@@ -1,0 +1,33 @@
+import type { FileStore } from '@jobsite/shared/ports';
+import { createStore, del, entries, get, set } from 'idb-keyval';
+
+export function openFileStore(): FileStore {
+  const store = createStore('files', 'files');
+  const addresses = new Map<string, string>();
+  const blobOf = async (name: string): Promise<Blob> => {
+    const blob = await get<Blob>(name, store);
+    if (!blob) throw new Error(`No file named ${name}`);
+    return blob;
+  };
+  const forgetAddress = (name: string): void => {
+    URL.revokeObjectURL(addresses.get(name) ?? '');
+    addresses.delete(name);
+  };
+  return {
+    async write(name, bytes) {
+      await set(name, new Blob([bytes as BlobPart]), store);
+      forgetAddress(name);
+    },
+    read: async (name) => new Uint8Array(await (await blobOf(name)).arrayBuffer()),
+    async remove(name) {
+      await del(name, store);
+      forgetAddress(name);
+    },
+    list: async () => (await entries<string, Blob>(store)).map(([name, { size }]) => ({ name, size })),
+    async uri(name) {
+      const address = addresses.get(name) ?? URL.createObjectURL(await blobOf(name));
+      addresses.set(name, address);
+      return address;
+    },
+  };
+}

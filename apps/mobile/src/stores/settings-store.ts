@@ -1,0 +1,87 @@
+import {
+  languageFor,
+  loadMessages,
+  localeFor,
+  readsRightToLeft,
+  unitsFor,
+  type MessagePack,
+} from '@jobsite/shared/i18n';
+import { putRecord } from '@jobsite/shared/records';
+import { FIRST_PINNED, type ToolId } from '@jobsite/shared/tools';
+import { SETTINGS, type DisplayFormat, type OwnerSettings } from '@jobsite/shared/types';
+import { getLocales } from 'expo-localization';
+import { Appearance } from 'react-native';
+import { create } from 'zustand';
+import { applyReadingDirection } from '../device/reading-direction';
+import { buildLook, type Look } from '../theme';
+import { runtime } from './runtime';
+import { saveChanges } from './saving';
+
+interface SettingsState {
+  settings: OwnerSettings;
+  messages: MessagePack;
+  format: DisplayFormat;
+  look: Look;
+}
+
+/** Filled by `loadSettings` before the first screen is drawn. */
+export const useSettingsStore = create<SettingsState>(() => ({}) as SettingsState);
+
+function firstSettings(): OwnerSettings {
+  return {
+    id: 'settings',
+    language: languageFor(getLocales()),
+    units: unitsFor(getLocales()),
+    theme: Appearance.getColorScheme() === 'dark' ? 'dark' : 'light',
+    textScale: 1,
+    pinnedToolIds: [...FIRST_PINNED],
+  };
+}
+
+async function show(settings: OwnerSettings): Promise<void> {
+  const { language, units, theme, textScale } = settings;
+  const before: Partial<SettingsState> = useSettingsStore.getState();
+  const changed = (...keys: (keyof OwnerSettings)[]): boolean =>
+    keys.some((key) => before.settings?.[key] !== settings[key]);
+  useSettingsStore.setState({
+    settings,
+    ...(changed('language') && { messages: await loadMessages(language) }),
+    ...(changed('language', 'units') && { format: { locale: localeFor(language, getLocales()), units } }),
+    ...(changed('language', 'theme', 'textScale') && { look: buildLook(theme, textScale, readsRightToLeft(language)) }),
+  });
+  if (changed('language')) await applyReadingDirection(language, before.settings !== undefined);
+}
+
+let showing = Promise.resolve();
+
+export async function loadSettings(): Promise<void> {
+  const { small } = runtime();
+  await show((await small.get(SETTINGS, 'settings').catch(() => null)) ?? firstSettings());
+  // An imported archive writes settings too.
+  small.subscribe((event) => {
+    const change = 'changes' in event && event.changes.find(({ kind }) => kind === SETTINGS);
+    if (change) showing = showing.then(() => show(change.record as OwnerSettings)).catch(() => undefined);
+  });
+}
+
+let changing: Promise<unknown> = Promise.resolve();
+
+/** Each change starts from the one before it, however quickly they are tapped. */
+function editSettings(edit: (settings: OwnerSettings) => Partial<OwnerSettings>): Promise<boolean> {
+  const saved = changing.then(() => {
+    const { settings } = useSettingsStore.getState();
+    return saveChanges(putRecord(SETTINGS, { ...settings, ...edit(settings) }));
+  });
+  changing = saved.then(() => showing);
+  return changing.then(() => saved);
+}
+
+export function changeSettings(change: Partial<OwnerSettings>): Promise<boolean> {
+  return editSettings(() => change);
+}
+
+export function togglePinned(id: ToolId): Promise<boolean> {
+  return editSettings(({ pinnedToolIds }) => ({
+    pinnedToolIds: pinnedToolIds.includes(id) ? pinnedToolIds.filter((other) => other !== id) : [...pinnedToolIds, id],
+  }));
+}

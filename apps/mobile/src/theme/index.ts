@@ -1,0 +1,5 @@
+export * from './look';
+export * from './metrics';
+export * from './palettes';
+export * from './tool-icons';
+export * from './typeface';
