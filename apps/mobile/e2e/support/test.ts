@@ -1,6 +1,6 @@
 import { test as base, expect } from '@playwright/test';
+import { join } from 'node:path';
 import { serveFolder } from '../../../../tools/static-server.mjs';
-import { WEB_BUILD } from '../../../../tools/workspace.mjs';
 
 export { expect };
 export * from './open-app';
@@ -9,8 +9,8 @@ export * from './storage';
 /** Every test fails on a request to another origin, a console error or an uncaught error. */
 export const test = base.extend<{ faults: string[] }, { appUrl: string }>({
   appUrl: [
-    async ({}, use) => {
-      const server = await serveFolder(WEB_BUILD);
+    async ({ browserName: _ }, use) => {
+      const server = await serveFolder(join(__dirname, '../../dist/web'));
       await use(server.url);
       server.close();
     },

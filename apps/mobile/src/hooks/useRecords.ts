@@ -22,7 +22,8 @@ export function useRecord<T extends StoredRecord>(kind: RecordKind<T>, id: strin
     const stop = store.subscribe((event) => {
       if ('wiped' in event) return show(null);
       for (const change of event.changes) {
-        if (change.kind === kind && change.record.id === id) show(change.action === 'put' ? (change.record as T) : null);
+        if (change.kind === kind && change.record.id === id)
+          show(change.action === 'put' ? (change.record as T) : null);
       }
     });
     return () => {

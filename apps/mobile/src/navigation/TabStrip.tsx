@@ -37,7 +37,13 @@ export function TabStrip({ state, navigation, insets }: BottomTabBarProps): Reac
               <View style={[styles.mark, chosen && styles.chosen]}>
                 <Glyph name={TAB_ROUTES[name].icon} color={chosen ? colors.blue.onFill : colors.secondary} />
               </View>
-              <Txt kind="tag" tone={chosen ? 'blue' : 'secondary'} centered maxFontSizeMultiplier={1} style={styles.label}>
+              <Txt
+                kind="tag"
+                tone={chosen ? 'blue' : 'secondary'}
+                centered
+                maxFontSizeMultiplier={1}
+                style={styles.label}
+              >
                 {t(TAB_ROUTES[name].label)}
               </Txt>
             </Tap>
@@ -51,7 +57,15 @@ export function TabStrip({ state, navigation, insets }: BottomTabBarProps): Reac
 const useStyles = lookStyles(({ colors, line }) => ({
   bar: { backgroundColor: colors.card, borderTopWidth: line, borderColor: colors.divider },
   tabs: { flexDirection: 'row', width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
-  tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', minWidth: 64, minHeight: TOUCH.main, paddingTop: 6, paddingBottom: GAP.xs },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    minWidth: 64,
+    minHeight: TOUCH.main,
+    paddingTop: 6,
+    paddingBottom: GAP.xs,
+  },
   mark: { width: 56, height: 30, borderRadius: 15, alignItems: 'center', justifyContent: 'center' },
   chosen: { backgroundColor: colors.blue.fill },
   // Four labels share the width, so they keep their size, as the platforms' own tab bars do.

@@ -48,7 +48,9 @@ export function buildLook(name: ThemeName, textScale: number, rightToLeft: boole
     card: {
       backgroundColor: colors.card,
       borderRadius: CORNER.card,
-      ...(outlined ? { borderWidth: 2, borderColor: colors.outline } : { boxShadow: '0px 1px 4px rgba(0, 0, 0, 0.08)' }),
+      ...(outlined
+        ? { borderWidth: 2, borderColor: colors.outline }
+        : { boxShadow: '0px 1px 4px rgba(0, 0, 0, 0.08)' }),
     },
     text: Object.fromEntries(text) as Look['text'],
   };

@@ -28,7 +28,12 @@ export function ActionButton(props: ActionButtonProps): ReactElement {
     <Tap
       aria-busy={busy}
       onPress={() => run(onPress)}
-      style={[styles.button, styles[kind], kind === 'filled' ? { backgroundColor: fill } : { borderColor: text }, style]}
+      style={[
+        styles.button,
+        styles[kind],
+        kind === 'filled' ? { backgroundColor: fill } : { borderColor: text },
+        style,
+      ]}
       {...rest}
     >
       {busy ? <ActivityIndicator aria-hidden color={color} /> : icon && <Glyph name={icon} color={color} />}

@@ -1,5 +1,14 @@
 import { useEffect, useId, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { Animated, BackHandler, KeyboardAvoidingView, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Animated,
+  BackHandler,
+  KeyboardAvoidingView,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { lookStyles } from '../../hooks/useLook';
 import { useText } from '../../hooks/useText';
@@ -58,7 +67,11 @@ export function PanelLayer(props: BottomPanelProps): ReactElement {
         aria-modal
         aria-label={title}
         testID={testID}
-        style={[styles.panel, !scrolls && styles.fills, { paddingBottom: insets.bottom, transform: [{ translateY: slide }] }]}
+        style={[
+          styles.panel,
+          !scrolls && styles.fills,
+          { paddingBottom: insets.bottom, transform: [{ translateY: slide }] },
+        ]}
       >
         <View style={styles.grabBar} />
         <View style={styles.titleRow}>
@@ -90,8 +103,21 @@ const useStyles = lookStyles(({ colors }) => ({
     borderTopStartRadius: CORNER.round,
     borderTopEndRadius: CORNER.round,
   },
-  grabBar: { width: 40, height: 4, borderRadius: 2, marginTop: GAP.sm, alignSelf: 'center', backgroundColor: colors.outline },
-  titleRow: { flexDirection: 'row', alignItems: 'center', paddingStart: GAP.lg, paddingEnd: GAP.xs, paddingTop: GAP.xs },
+  grabBar: {
+    width: 40,
+    height: 4,
+    borderRadius: 2,
+    marginTop: GAP.sm,
+    alignSelf: 'center',
+    backgroundColor: colors.outline,
+  },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingStart: GAP.lg,
+    paddingEnd: GAP.xs,
+    paddingTop: GAP.xs,
+  },
   fills: { flex: 1 },
   content: { padding: GAP.lg, paddingTop: GAP.sm, gap: GAP.md },
 }));

@@ -67,7 +67,12 @@ export function Choices<Value extends string | number>(props: ChoicesProps<Value
   );
 
   return layout === 'chips' ? (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.strip}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+    >
       {group}
     </ScrollView>
   ) : (
@@ -93,7 +98,7 @@ const useStyles = lookStyles(({ colors, line }) => ({
     backgroundColor: colors.card,
   },
   chosen: { backgroundColor: colors.blue.fill, borderColor: colors.blue.fill },
-  box: { flexGrow: 1, borderRadius: CORNER.control },
+  box: { flexGrow: 1, paddingHorizontal: GAP.sm, borderRadius: CORNER.control },
   label: { flexShrink: 1 },
   field: { gap: 6 },
   options: { flexDirection: 'row', gap: GAP.sm },

@@ -62,8 +62,21 @@ export function MessageBar({ message }: { message: PassingMessage }): ReactEleme
 
 const styles = StyleSheet.create({
   place: { position: 'absolute', start: GAP.md, end: GAP.md, alignItems: 'center', pointerEvents: 'box-none' },
-  bar: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%', borderRadius: CORNER.card, pointerEvents: 'box-none' },
-  words: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: GAP.sm, padding: GAP.md, pointerEvents: 'none' },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    maxWidth: '100%',
+    borderRadius: CORNER.card,
+    pointerEvents: 'box-none',
+  },
+  words: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP.sm,
+    padding: GAP.md,
+    pointerEvents: 'none',
+  },
   text: { flexShrink: 1 },
   action: { justifyContent: 'center', paddingHorizontal: GAP.md },
   actionText: { textDecorationLine: 'underline' },

@@ -41,7 +41,12 @@ export function OverlayOutlet(): ReactElement | null {
             testID="confirm-btn"
             onPress={() => question.answer(true)}
           />
-          <ActionButton kind="outline" label={t('common.cancel')} testID="cancel-btn" onPress={() => question.answer(false)} />
+          <ActionButton
+            kind="outline"
+            label={t('common.cancel')}
+            testID="cancel-btn"
+            onPress={() => question.answer(false)}
+          />
         </PanelLayer>
       )}
       {message && <MessageBar message={message} />}

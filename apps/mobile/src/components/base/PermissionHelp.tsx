@@ -18,7 +18,9 @@ export function OpenSettingsButton(): ReactElement {
     if (!(await openSystemSettings())) tell({ key: 'permission.browserSettings', tone: 'note' });
   };
 
-  return <ActionButton icon="cog" label={t('permission.openSettings')} testID="open-settings-btn" onPress={handlePress} />;
+  return (
+    <ActionButton icon="cog" label={t('permission.openSettings')} testID="open-settings-btn" onPress={handlePress} />
+  );
 }
 
 /** Says what a denied permission is for, and where to allow it. */

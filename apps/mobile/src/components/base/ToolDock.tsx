@@ -43,7 +43,14 @@ const styles = StyleSheet.create({
     borderTopEndRadius: CORNER.round,
   },
   // A key is as wide as its longest word needs, so long labels move a key to the next row rather than break.
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP.sm, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: GAP.sm,
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    alignSelf: 'center',
+  },
   key: {
     flexGrow: 1,
     minWidth: 72,

@@ -40,7 +40,9 @@ export function Waiting(): ReactElement {
   const t = useText();
   const { colors } = useLook();
   const styles = useStyles();
-  return <ActivityIndicator size="large" color={colors.blue.fill} aria-label={t('common.loading')} style={styles.vacancy} />;
+  return (
+    <ActivityIndicator size="large" color={colors.blue.fill} aria-label={t('common.loading')} style={styles.vacancy} />
+  );
 }
 
 /** For a screen whose record is still loading (undefined) or is gone (null). */
@@ -58,7 +60,9 @@ const useStyles = lookStyles(({ colors, name }) => ({
     borderRadius: 48,
     alignItems: 'center',
     justifyContent: 'center',
-    ...(name === 'highVisibility' ? { borderWidth: 2, borderColor: colors.outline } : { backgroundColor: colors.divider }),
+    ...(name === 'highVisibility'
+      ? { borderWidth: 2, borderColor: colors.outline }
+      : { backgroundColor: colors.divider }),
   },
   words: { alignSelf: 'stretch' },
   actions: { width: '100%', maxWidth: 400, gap: GAP.md, marginTop: GAP.sm },

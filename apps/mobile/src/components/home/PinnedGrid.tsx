@@ -20,7 +20,14 @@ export function PinnedGrid(): ReactElement {
   const tools = useSettingsStore((state) => state.settings.pinnedToolIds).flatMap((id) => findTool(id) ?? []);
 
   // As many tiles a row as leaves room for the longest word, so that no label breaks inside one.
-  const letters = Math.max(9, ...tools.flatMap((tool) => t(tool.name).split(/[\s-]/).map((word) => word.length)));
+  const letters = Math.max(
+    9,
+    ...tools.flatMap((tool) =>
+      t(tool.name)
+        .split(/[\s-]/)
+        .map((word) => word.length),
+    ),
+  );
   const needed = letters * WIDTH_OF_A_LETTER * textScale * fontScale + 2 * TILE_PADDING + GAP.sm;
   const room = Math.min(width, COLUMN_WIDTH) - 2 * GAP.lg + GAP.sm;
   const columns = Math.max(1, Math.min(3, Math.floor(room / needed)));
@@ -50,7 +57,14 @@ export function PinnedGrid(): ReactElement {
 const useStyles = lookStyles(({ card }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -GAP.xs },
   cell: { padding: GAP.xs },
-  tile: { ...card, flexGrow: 1, alignItems: 'center', gap: GAP.sm, paddingVertical: 14, paddingHorizontal: TILE_PADDING },
+  tile: {
+    ...card,
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: GAP.sm,
+    paddingVertical: 14,
+    paddingHorizontal: TILE_PADDING,
+  },
   wide: { flexDirection: 'row', gap: GAP.md, paddingVertical: 10, paddingHorizontal: 14 },
   label: { flexShrink: 1, maxWidth: '100%' },
 }));

@@ -22,7 +22,12 @@ export function RecentRow(): ReactElement {
     );
   }
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.strip} contentContainerStyle={styles.row}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.row}
+    >
       {records.map(({ id, kind, refId, label }) => {
         const tool = kind === 'tool' ? findTool(refId) : undefined;
         return (

@@ -30,7 +30,13 @@ export function MeasurementNamePanel(props: MeasurementNamePanelProps): ReactEle
     <BottomPanel title={title} testID="measurement-panel" holdsInput={name + note !== ''} onClose={onClose}>
       {children}
       <TextField label={t('common.name')} testID="measurement-name-input" value={name} onChangeText={setName} />
-      <TextField label={t('common.note')} testID="measurement-note-input" value={note} onChangeText={setNote} multiline />
+      <TextField
+        label={t('common.note')}
+        testID="measurement-note-input"
+        value={note}
+        onChangeText={setNote}
+        multiline
+      />
       <ActionButton icon="content-save" label={t('common.save')} testID="measurement-save-btn" onPress={handleSave} />
     </BottomPanel>
   );
