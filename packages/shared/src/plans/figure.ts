@@ -17,6 +17,8 @@ export interface MarkFigure {
   color: string;
   lineWidth: number;
   lines: PlanPoint[][];
+  /** The lines as SVG path data. */
+  path: string;
   label: PlanLabel | null;
 }
 
@@ -46,6 +48,7 @@ export function figureOf(mark: MarkSketch, page: PlanPage, wording: LabelWording
     color,
     lineWidth: LINE_WIDTH * size,
     lines,
+    path: pathOf(lines),
     label: centreFor ? layOutLabel(wordsOf(mark, page, wording), FONT_SIZE * size, page, centreFor) : null,
   });
   const head = (tip: PlanPoint, heading: number, length: number): PlanPoint[] => [
@@ -93,8 +96,8 @@ export function figureTouched(figure: MarkFigure, trail: readonly PlanPoint[], r
   return lines.some((line) => overlaps(swept, boundsOf(line)) && linesMeet(line, trail, margin));
 }
 
-/** SVG path data. A lone point becomes a hair of a line, which round caps draw as a dot. */
-export function pathOf(lines: readonly (readonly PlanPoint[])[]): string {
+/** A lone point becomes a hair of a line, which round caps draw as a dot. */
+function pathOf(lines: readonly (readonly PlanPoint[])[]): string {
   const pair = ({ x, y }: PlanPoint): string => `${+x.toFixed(3)} ${+y.toFixed(3)}`;
   return lines.map((line) => `M${line.map(pair).join('L')}${line.length === 1 ? 'l0.001 0' : ''}`).join('');
 }

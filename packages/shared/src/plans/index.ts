@@ -7,6 +7,7 @@ export * from './import-plan';
 export * from './import-refusal';
 export * from './label';
 export * from './layers';
+export * from './page-drawing';
 export * from './plan-editor';
 export * from './plan-records';
 export * from './ports';

@@ -9,10 +9,13 @@ export interface PlanLabel extends Region {
 
 export const LABEL_PAPER = '#ffffff';
 export const LABEL_INK = '#000000';
+/** In ems. */
+export const LABEL_LINE_HEIGHT = 1.4;
+// Enough for print, at the size that labels have on a sheet.
+const PICTURE_FONT_PIXELS = 72;
 
 // In ems.
 const WIDEST_LINE = 16;
-const LINE_HEIGHT = 1.4;
 const PADDING = { across: 0.45, down: 0.2 };
 
 // The screen and the export must agree on the box, and fonts differ by phone. So widths are estimated, on the wide side.
@@ -61,7 +64,7 @@ export function layOutLabel(
 ): PlanLabel {
   const lines = text.normalize('NFC').replace(/\t/g, ' ').split(/\r?\n/).flatMap(wrapped);
   const across = Math.max(...lines.map(widthOf)) + 2 * PADDING.across;
-  const down = lines.length * LINE_HEIGHT + 2 * PADDING.down;
+  const down = lines.length * LABEL_LINE_HEIGHT + 2 * PADDING.down;
   const fontSize = Math.min(wantedSize, page.width / across, page.height / down);
   const box = { width: across * fontSize, height: down * fontSize };
   const centre = centreFor(box);
@@ -76,5 +79,25 @@ export function layOutLabel(
 
 /** How far below the top of its box a line's letters stand. */
 export function baselineOf({ fontSize }: PlanLabel, line: number): number {
-  return fontSize * (PADDING.down + (line + 0.5) * LINE_HEIGHT + 0.35);
+  return fontSize * (PADDING.down + (line + 0.5) * LABEL_LINE_HEIGHT + 0.35);
+}
+
+/** A label's box and letters, in the pixels of a picture. */
+export interface LabelPicture extends Extent {
+  lines: string[];
+  baselines: number[];
+  fontSize: number;
+}
+
+export function pictureOfLabel(label: PlanLabel): LabelPicture {
+  // A note of very many lines gets smaller letters rather than a huge picture.
+  const fontSize = Math.min(PICTURE_FONT_PIXELS, (4000 * label.fontSize) / label.height);
+  const scale = fontSize / label.fontSize;
+  return {
+    lines: label.lines,
+    baselines: label.lines.map((_, line) => baselineOf(label, line) * scale),
+    fontSize,
+    width: Math.round(label.width * scale),
+    height: Math.round(label.height * scale),
+  };
 }

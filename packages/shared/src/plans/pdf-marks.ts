@@ -12,8 +12,8 @@ import {
   type PDFPage,
   type RGB,
 } from '@cantoo/pdf-lib';
-import { pathOf, type MarkFigure } from './figure';
-import { baselineOf, LABEL_INK, LABEL_PAPER, type PlanLabel } from './label';
+import type { MarkFigure } from './figure';
+import { baselineOf, LABEL_INK, LABEL_PAPER, pictureOfLabel, type PlanLabel } from './label';
 import { openPdf, shownPage } from './pdf-pages';
 import type { LabelPainter } from './ports';
 
@@ -46,7 +46,7 @@ export async function drawIntoPdf(
     } else {
       // A built-in font would silently write "?" for ⅜, Ł or Chinese.
       const key = label.lines.join('\n');
-      const picture = pictures.get(key) ?? (await document.embedPng(await paintLabel(label)));
+      const picture = pictures.get(key) ?? (await document.embedPng(await paintLabel(pictureOfLabel(label))));
       pictures.set(key, picture);
       page.drawImage(picture, box);
     }
@@ -64,7 +64,7 @@ export async function drawIntoPdf(
     );
     for (const figure of figures[index]) {
       if (figure.lines.length > 0) {
-        page.drawSvgPath(pathOf(figure.lines), {
+        page.drawSvgPath(figure.path, {
           x: 0,
           y: 0,
           borderColor: colorOf(figure.color),
@@ -72,8 +72,9 @@ export async function drawIntoPdf(
           borderLineCap: LineCapStyle.Round,
         });
       }
-      if (figure.label) await drawLabel(page, figure.label, figure);
     }
+    // Over all the ink, as on the screen.
+    for (const figure of figures[index]) if (figure.label) await drawLabel(page, figure.label, figure);
     page.pushOperators(popGraphicsState());
   }
   return document.save({ updateFieldAppearances: false });
