@@ -4,6 +4,7 @@ import { add, along, cross, distance, dot, normalize, scale, subtract } from '..
 import { blend, type Doubt } from './blend';
 import type { Ray } from './history';
 import { MARGIN, outsideOf, planeDoubt, type KnownPlane } from './planes';
+import type { Surface } from './surface';
 
 export interface Crease {
   p: Vec3;
@@ -40,17 +41,18 @@ function nearestOnEdge(a: KnownPlane, b: KnownPlane, ray: Ray): Vec3 | null {
 }
 
 /**
- * The corner, or else the edge, within `radius` of the ray where it meets a surface at `at`. `aimDoubt` is how far,
+ * The corner, or else the edge, within `radius` of the ray where it meets `surface`. `aimDoubt` is how far,
  * in metres, the crosshair may be from the true crease: a careful aim corrects planes that are a little off.
  */
 export function creaseNear(
   ray: Ray,
-  at: Vec3,
+  surface: Surface,
   planes: readonly KnownPlane[],
   radius: number,
   aimDoubt: Doubt,
 ): Crease | null {
-  const slack = DEPTH_SLACK * radius;
+  const at = along(ray.origin, ray.direction, surface.range);
+  const slack = DEPTH_SLACK * radius + surface.sigma;
   const near = planes.filter(
     (plane) => Math.abs(dot(plane.normal, at) - offsetOf(plane)) < slack && outsideOf(plane, at) <= MARGIN,
   );

@@ -11,10 +11,11 @@ export interface Aim extends Ray {
 }
 
 /** How well a careful person holds a crosshair on a mark. */
-export const CAREFUL_AIM = 0.13 * DEGREE;
+export const CAREFUL_AIM = 0.11 * DEGREE;
 
 // Milliseconds from touch-down.
 type Span = readonly [from: number, to: number];
+const LONG_BEFORE: Span = [-1500, -900];
 const BEFORE_JOLT: Span = [-900, -350];
 const EARLY_JOLT: Span = [-400, -100];
 const CHOOSING: Span = [-470, -150];
@@ -24,7 +25,7 @@ const PASSING = -15;
 const TREMOR_RATE = 0.27;
 const JOLT_RATE = 1.3;
 /** No jolt turns the phone this many degrees in its last 100 ms: the person did. */
-const FLICK = 3;
+const FLICK = 4;
 /** Degrees a second past which a tap cannot be timed. */
 const TOO_FAST = 60;
 /** How well a tap is timed on a moving aim, in seconds. */
@@ -79,12 +80,14 @@ const asSweep = (rate: Rate): number => 1 / (2 * Math.PI * Math.log(100) * Math.
 /** The chance that the aim was still moving at the tap. A sweep carries on through the jolt; a settling hand does not. */
 function chanceOfMoving(path: Bearing[]): number {
   if (size(bearingAt(path, -100)) > FLICK) return 1;
-  const before = rateOver(path, BEFORE_JOLT);
-  const during = rateOver(path, EARLY_JOLT);
+  const [first, before, during] = [LONG_BEFORE, BEFORE_JOLT, EARLY_JOLT].map((span) => rateOver(path, span));
   const still = asShake(before, TREMOR_RATE);
-  const settled = (0.65 * still + 0.05 * asSweep(before)) * asShake(during, JOLT_RATE);
-  const sweeping = 0.27 * asSweep(before) * asShake(minus(during, before), JOLT_RATE);
-  const steering = 0.015 * (still + asSweep(before)) * asSweep(during);
+  // A sweep too slow to tell from tremor still gives itself away, by keeping its pace for longer.
+  const anyStart = 0.4 * asShake(first, TREMOR_RATE) + 0.6 * asSweep(first);
+  const evenPace = 0.7 * asShake(minus(first, before), Math.SQRT2 * TREMOR_RATE) + 0.3 * asSweep(first);
+  const settled = anyStart * (0.65 * still + 0.05 * asSweep(before)) * asShake(during, JOLT_RATE);
+  const sweeping = evenPace * 0.28 * asSweep(before) * asShake(minus(during, before), JOLT_RATE);
+  const steering = anyStart * 0.005 * (still + asSweep(before)) * asSweep(during);
   return (sweeping + steering) / (settled + sweeping + steering);
 }
 
@@ -115,7 +118,7 @@ export function intendedAim(samples: readonly AimSample[], tapAt: number, range:
   const step = minus(bearingAt(path, PASSING), rest);
 
   const unrest = resting.reduce((sum, bearing) => sum + size(minus(bearing, rest)) ** 2, 0) / resting.length;
-  const variance = (1 - moving) * unrest + moving * (speed * TIMING) ** 2 + moving * (1 - moving) * size(step) ** 2;
+  const variance = ((1 - moving) * unrest) / 2 + moving * (speed * TIMING) ** 2 + moving * (1 - moving) * size(step) ** 2;
   const slide = (from: number, by: number): number => Math.tan((from + moving * by) * DEGREE);
   return {
     origin,

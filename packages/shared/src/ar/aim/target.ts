@@ -46,7 +46,7 @@ export interface Surroundings {
   handHeld: boolean;
 }
 
-export const FURTHEST_RANGE = 7;
+const FURTHEST_RANGE = 7;
 /** The sine of the flattest angle at which a surface may be seen. */
 const FLATTEST = Math.sin(10 * DEGREE);
 /** A height's top may be aimed this far to the side of its plumb line. */
@@ -65,9 +65,10 @@ function errorsOn({ direction, spread }: Aim, { range, sigma, normal }: Surface)
   return [scale(side, range * spread), scale(normalize(cross(normal, side)), slide), scale(direction, sigma)];
 }
 
-function problemWith(aim: Aim, surface: Surface): AimProblem | null {
+/** A point that is `held` by a corner or an edge cannot slide away over a surface that is seen too flatly. */
+function problemWith(aim: Aim, surface: Surface, held = false): AimProblem | null {
   if (surface.range > FURTHEST_RANGE) return 'far';
-  return Math.abs(dot(aim.direction, surface.normal)) < FLATTEST ? 'slanted' : null;
+  return !held && Math.abs(dot(aim.direction, surface.normal)) < FLATTEST ? 'slanted' : null;
 }
 
 function sightAbove(aim: Aim, base: OutlinePoint): Sighting {
@@ -119,7 +120,7 @@ export function sight(aim: Aim, { samples, planes, handHeld }: Surroundings, gui
   const radius = snapRadius(aim, range);
   const at = along(aim.origin, aim.direction, range);
   const crease = guides.snapToSurfaces
-    ? creaseNear(aim, at, planes, radius, aimDoubtOf(aim, range, radius, handHeld))
+    ? creaseNear(aim, surface, planes, radius, aimDoubtOf(aim, range, radius, handHeld))
     : null;
   const target: Target = crease
     ? { p: crease.p, errors: crease.errors, range, snap: crease.edge ? 'edge' : 'corner', assumed: false }
@@ -129,5 +130,5 @@ export function sight(aim: Aim, { samples, planes, handHeld }: Surroundings, gui
     guides.snapToAlignment && guides.last && target.snap !== 'corner'
       ? alignedPoint(target.p, { normal, edge: crease?.edge ?? null }, guides.last.p, guides.beforeLast?.p, radius)
       : null;
-  return { target: aligned ? { ...target, ...aligned, aimed: target.p } : target, problem: problemWith(aim, surface) };
+  return { target: aligned ? { ...target, ...aligned, aimed: target.p } : target, problem: problemWith(aim, surface, crease !== null) };
 }
