@@ -1,0 +1,64 @@
+import { bothHalves, readClock, showClock, usesTwelveHours, writeClock } from '@jobsite/shared/timesheet';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useFormat } from '../../hooks/useFormat';
+import { useText } from '../../hooks/useText';
+import { GAP } from '../../theme';
+import { Pill } from '../base';
+import { FigureInput } from './FigureInput';
+
+interface ClockFieldProps {
+  label: string;
+  /** The caller keeps the text, and reads it with `readClock`. */
+  text: string;
+  onChangeText: (text: string) => void;
+  /** Makes an empty or half-typed time an error. */
+  required?: boolean;
+  testID: string;
+}
+
+/** A time of day, typed on the number pad: 730 is 7:30. Where clocks have 12 hours, one tap chooses the half of the day. */
+export function ClockField({ label, text, onChangeText, required, testID }: ClockFieldProps): ReactElement {
+  const t = useText();
+  const { locale } = useFormat();
+  const [focused, setFocused] = useState(false);
+  const clock = readClock(text);
+  const halves = clock && usesTwelveHours(locale) ? bothHalves(clock) : undefined;
+  // 73 is on its way to 730.
+  const wrong = !clock && (required || (text.trim() !== '' && !focused));
+
+  return (
+    <FigureInput
+      label={label}
+      text={text}
+      onChangeText={onChangeText}
+      testID={testID}
+      error={wrong ? t('typed.clock') : undefined}
+      hint={clock ? (halves ? undefined : showClock(clock, locale)) : t('typed.clock')}
+      onFocus={() => setFocused(true)}
+      onBlur={() => setFocused(false)}
+    >
+      {halves && (
+        <View role="radiogroup" aria-label={label} style={styles.halves}>
+          {halves.map((half, index) => (
+            <Pill
+              key={half}
+              role="radio"
+              aria-checked={half === clock}
+              chosen={half === clock}
+              label={showClock(half, locale)}
+              testID={testID.replace(/-input$/, index === 0 ? '-am-btn' : '-pm-btn')}
+              style={styles.half}
+              onPress={() => onChangeText(writeClock(half, locale))}
+            />
+          ))}
+        </View>
+      )}
+    </FigureInput>
+  );
+}
+
+const styles = StyleSheet.create({
+  halves: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP.sm },
+  half: { flexGrow: 1 },
+});

@@ -1,0 +1,92 @@
+import {
+  describeRefusal,
+  echoReading,
+  keepInOrder,
+  readQuantity,
+  showExact,
+  UNITS,
+  writeQuantity,
+  type QuantityLimits,
+  type QuantityReading,
+  type UnitId,
+} from '@jobsite/shared/units';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useFormat } from '../../hooks/useFormat';
+import { useText } from '../../hooks/useText';
+import { GAP } from '../../theme';
+import { Pill, Txt } from '../base';
+import { FigureInput, type ExtraKey, type FigureInputProps } from './FigureInput';
+
+interface QuantityFieldProps extends Omit<FigureInputProps, 'keys'> {
+  /** What a bare number means. */
+  unit: UnitId;
+  limits?: QuantityLimits;
+  /** For a caller that has read the text already. */
+  reading?: QuantityReading;
+  /** Ends in `-input`. The readings of an ambiguous text end in `-reading-0-btn` and so on instead. */
+  testID: string;
+}
+
+const TAPE_KEYS = ['feet', 'inches', 'space', 'slash'] as const;
+const KEYS: Record<string, readonly ExtraKey[] | undefined> = {
+  length: TAPE_KEYS,
+  area: ['times', ...TAPE_KEYS],
+  volume: [],
+};
+
+/** A typed quantity, with its unit and the echo of its reading. The caller keeps the text, and reads it with `readQuantity`. */
+export function QuantityField(props: QuantityFieldProps): ReactElement {
+  const { unit, limits = {}, reading: given, hint, error, trailing, children, ...input } = props;
+  const t = useText();
+  const { locale } = useFormat();
+  const { dimension, symbol } = UNITS[unit];
+  const reading = given ?? readQuantity(input.text, unit, locale, limits);
+  const emptyHint = dimension === 'area' ? t('typed.areaHint') : undefined;
+
+  const problem =
+    reading.status === 'invalid'
+      ? describeRefusal(reading.cause, limits, unit, locale, t)
+      : reading.status === 'ambiguous'
+        ? t('typed.ambiguous')
+        : error;
+
+  return (
+    <FigureInput
+      aria-label={symbol ? `${input.label} (${symbol})` : input.label}
+      keys={(limits.min ?? 0) < 0 ? ['minus'] : KEYS[dimension]}
+      error={problem}
+      hint={hint ?? (reading.status === 'ok' ? echoReading(reading, unit, locale) : emptyHint)}
+      trailing={
+        <>
+          <Txt aria-hidden kind="label" tone="secondary" style={styles.unit}>
+            {keepInOrder(symbol, locale)}
+          </Txt>
+          {trailing}
+        </>
+      }
+      {...input}
+    >
+      {reading.status === 'ambiguous' && (
+        <View style={styles.readings}>
+          {reading.readings.map((each, index) => (
+            <Pill
+              key={each.value}
+              label={showExact(each, locale)}
+              testID={input.testID.replace(/-input$/, `-reading-${index}-btn`)}
+              style={styles.reading}
+              onPress={() => input.onChangeText(writeQuantity(each, locale))}
+            />
+          ))}
+        </View>
+      )}
+      {children}
+    </FigureInput>
+  );
+}
+
+const styles = StyleSheet.create({
+  unit: { paddingHorizontal: GAP.md },
+  readings: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP.sm },
+  reading: { flexGrow: 1 },
+});

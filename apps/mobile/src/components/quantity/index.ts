@@ -1,0 +1,3 @@
+export * from './ClockField';
+export * from './DayField';
+export * from './QuantityField';
