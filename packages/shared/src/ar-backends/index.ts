@@ -1,3 +1,4 @@
+export * from './centred-lens';
 export * from './fake-ar-session';
 export * from './fake-camera-permission';
 export * from './overlay-marks';

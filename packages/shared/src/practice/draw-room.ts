@@ -4,11 +4,14 @@ import { facesSeenFrom } from './scene';
 import type { Polygon } from './solids';
 
 /** One SVG path, in the viewport's units. */
-export interface RoomShape {
+interface RoomShape {
   path: string;
   color: string;
   opacity: number;
 }
+
+/** Shows in the hairline where two faces meet. */
+export const ROOM_BACKDROP = '#8d8a84';
 
 const NEAR = 0.05;
 /** Cuts fall a little outside the viewport, where their edges do not show. */

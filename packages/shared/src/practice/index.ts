@@ -1,5 +1,5 @@
 export { dragToTurn, turnByDrag } from './aiming';
-export { drawRoom, type RoomShape } from './draw-room';
+export { drawRoom, ROOM_BACKDROP } from './draw-room';
 export * from './practice-session';
 export { PRACTICE_POINTS, PRACTICE_SIZES } from './room-plan';
 export { cameraAt, type Viewpoint, type WalkDirection } from './viewpoint';

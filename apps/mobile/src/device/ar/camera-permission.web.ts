@@ -1,0 +1,26 @@
+import type { CameraPermission } from '@jobsite/shared/ports';
+
+async function storedAnswer(): Promise<PermissionState> {
+  try {
+    return (await navigator.permissions.query({ name: 'camera' })).state;
+  } catch {
+    // Some browsers do not tell.
+    return 'prompt';
+  }
+}
+
+export const cameraPermission: CameraPermission = {
+  isGranted: async () => (await storedAnswer()) === 'granted',
+  async request() {
+    const answer = await storedAnswer();
+    if (answer !== 'prompt') return answer === 'granted';
+    try {
+      const stream = await navigator.mediaDevices.getUserMedia({ video: true });
+      for (const track of stream.getTracks()) track.stop();
+      return true;
+    } catch (error) {
+      // A busy or missing camera is no refusal: the tracker reports those itself.
+      return !(error instanceof DOMException && error.name === 'NotAllowedError');
+    }
+  },
+};

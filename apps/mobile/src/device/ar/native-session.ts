@@ -1,0 +1,83 @@
+import { normalOf } from '@jobsite/shared/ar';
+import { centreLens, completeHits, createArReporter } from '@jobsite/shared/ar-backends';
+import type { ArFrame, ArPlane, ArSession } from '@jobsite/shared/ports';
+import type { JobsiteArModule, NativeFrame, NativePicture } from '../../../modules/jobsite-ar';
+import { bytesOfBase64 } from './base64';
+
+/** ARKit or ARCore. With no module in the build it is unsupported, and starting it fails. */
+export function createNativeSession(native: JobsiteArModule | null, backend: 'arkit' | 'arcore'): ArSession {
+  const reporter = createArReporter();
+  let subscriptions: { remove(): void }[] = [];
+  let planes: readonly ArPlane[] = [];
+  let toldPlanes: readonly ArPlane[] | undefined;
+  let sentOverlay = '';
+  // The module has one tracker. A session that has stopped must not disturb the next one.
+  let tracker: JobsiteArModule | null = null;
+
+  function toFrame(raw: NativeFrame): ArFrame {
+    const lens = centreLens(raw);
+    const hits = raw.hits.map(({ kind, pose, planeId }) => ({ kind, p: pose.p, normal: normalOf(pose), planeId }));
+    return { ...raw, ...lens, hits: raw.tracking === 'normal' ? completeHits(hits, planes, lens.camera) : [] };
+  }
+
+  function readFrame() {
+    const text = tracker?.takeFrame();
+    if (!text) return;
+    const raw: NativeFrame = JSON.parse(text);
+    planes = raw.planes ?? planes;
+    if (reporter.state() !== 'running') return;
+    const news = planes === toldPlanes ? undefined : planes;
+    toldPlanes = planes;
+    reporter.deliver({ ...toFrame(raw), planes: news });
+  }
+
+  return {
+    backend,
+    usesGoogleService: backend === 'arcore',
+    availability: async () => native?.availability() ?? 'unsupported',
+    install: async () => native?.install(),
+    start() {
+      if (!native) return reporter.report({ state: 'failed', cause: 'internal' });
+      if (!tracker) {
+        subscriptions = [
+          native.addListener('onFrameReady', readFrame),
+          native.addListener('onStatus', ({ state, cause = 'internal' }) => {
+            reporter.report(state === 'failed' ? { state, cause } : { state });
+          }),
+        ];
+      }
+      tracker = native;
+      native.run();
+    },
+    pause: () => tracker?.pause(),
+    resume: () => tracker?.run(),
+    reset: () => tracker?.reset(),
+    stop() {
+      for (const subscription of subscriptions.splice(0)) subscription.remove();
+      tracker?.stop();
+      tracker = null;
+      planes = [];
+      sentOverlay = '';
+      reporter.report({ state: 'stopped' });
+    },
+    addAnchor: (id, pose) => tracker?.addAnchor(id, JSON.stringify(pose)),
+    removeAnchor: (id) => tracker?.removeAnchor(id),
+    setOverlay(overlay) {
+      const text = JSON.stringify(overlay);
+      if (!tracker || text === sentOverlay) return;
+      sentOverlay = text;
+      tracker.setOverlay(text);
+    },
+    hasTorch: () => tracker?.hasTorch() ?? false,
+    setTorch: (on) => tracker?.setTorch(on),
+    async snapshot() {
+      const text = reporter.state() === 'running' && (await tracker?.snapshot());
+      if (!text) return null;
+      const { base64, width, height, frame }: NativePicture = JSON.parse(text);
+      return { jpeg: bytesOfBase64(base64), width, height, frame: toFrame(frame) };
+    },
+    now: () => native?.now() ?? 0,
+    onFrame: reporter.onFrame,
+    onStatus: reporter.onStatus,
+  };
+}

@@ -1,0 +1,16 @@
+import type { Lens } from '@jobsite/shared/ar';
+import type { ArSnapshot } from '@jobsite/shared/ports';
+import { PixelRatio, type View } from 'react-native';
+import { captureRef } from 'react-native-view-shot';
+import { bytesOfBase64 } from './base64';
+
+/** The practice room as `view` shows it, at the screen's own resolution. */
+export async function photographRoom({ viewport }: Lens, view: View): Promise<Omit<ArSnapshot, 'frame'> | null> {
+  const base64 = await captureRef(view, { format: 'jpg', quality: 0.85, result: 'base64' }).catch(() => null);
+  if (!base64) return null;
+  return {
+    jpeg: bytesOfBase64(base64),
+    width: PixelRatio.getPixelSizeForLayoutSize(viewport.width),
+    height: PixelRatio.getPixelSizeForLayoutSize(viewport.height),
+  };
+}
