@@ -23,5 +23,9 @@ export function centreLens({ camera, projection: m, viewport }: Lens): Lens {
     const v = rotate(turn, axis);
     return [0, 1, 2, 3].map((row) => m[row] * v[0] + m[4 + row] * v[1] + m[8 + row] * v[2]);
   });
-  return { camera: { p: camera.p, q: multiplyTurns(camera.q, turn) }, projection: columns.concat(m.slice(12)), viewport };
+  return {
+    camera: { p: camera.p, q: multiplyTurns(camera.q, turn) },
+    projection: columns.concat(m.slice(12)),
+    viewport,
+  };
 }

@@ -57,7 +57,7 @@ export function createPracticeSession(now: () => number = Date.now): PracticeSes
   let sensed: { lens: Lens; hits: ArFrame['hits'] } | undefined;
   let stride: { direction: WalkDirection; metres: number } | null = null;
   let photographer: Photographer | null = null;
-  let timer: unknown;
+  let timer: ReturnType<typeof setTimeout> | undefined;
 
   const drawMarks = () => marks.set(projectOverlay(overlay, view.get().lens, anchors));
 

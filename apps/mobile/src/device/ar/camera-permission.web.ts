@@ -1,4 +1,5 @@
 import type { CameraPermission } from '@jobsite/shared/ports';
+import { closeMedia, mediaProblem } from '../sensors/media.web';
 
 async function storedAnswer(): Promise<PermissionState> {
   try {
@@ -15,12 +16,11 @@ export const cameraPermission: CameraPermission = {
     const answer = await storedAnswer();
     if (answer !== 'prompt') return answer === 'granted';
     try {
-      const stream = await navigator.mediaDevices.getUserMedia({ video: true });
-      for (const track of stream.getTracks()) track.stop();
+      closeMedia(await navigator.mediaDevices.getUserMedia({ video: true }));
       return true;
     } catch (error) {
       // A busy or missing camera is no refusal: the tracker reports those itself.
-      return !(error instanceof DOMException && error.name === 'NotAllowedError');
+      return mediaProblem(error) !== 'denied';
     }
   },
 };

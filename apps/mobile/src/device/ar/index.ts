@@ -1,1 +1,4 @@
-export const arDevices = {};
+import { cameraPermission } from './camera-permission';
+import { createDeviceArSession } from './device-session';
+
+export const arDevices = { cameraPermission, createSession: createDeviceArSession };

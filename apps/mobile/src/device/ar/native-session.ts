@@ -1,8 +1,8 @@
 import { normalOf } from '@jobsite/shared/ar';
 import { centreLens, completeHits, createArReporter } from '@jobsite/shared/ar-backends';
+import { bytesOfBase64 } from '@jobsite/shared/markup';
 import type { ArFrame, ArPlane, ArSession } from '@jobsite/shared/ports';
 import type { JobsiteArModule, NativeFrame, NativePicture } from '../../../modules/jobsite-ar';
-import { bytesOfBase64 } from './base64';
 
 /** ARKit or ARCore. With no module in the build it is unsupported, and starting it fails. */
 export function createNativeSession(native: JobsiteArModule | null, backend: 'arkit' | 'arcore'): ArSession {

@@ -1,8 +1,8 @@
 import type { Lens } from '@jobsite/shared/ar';
+import { bytesOfBase64 } from '@jobsite/shared/markup';
 import type { ArSnapshot } from '@jobsite/shared/ports';
 import { PixelRatio, type View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
-import { bytesOfBase64 } from './base64';
 
 /** The practice room as `view` shows it, at the screen's own resolution. */
 export async function photographRoom({ viewport }: Lens, view: View): Promise<Omit<ArSnapshot, 'frame'> | null> {

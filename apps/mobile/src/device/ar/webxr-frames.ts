@@ -39,7 +39,10 @@ export async function createXrReader(session: XRSession): Promise<XrReader> {
     const next: NonNullable<typeof probes> = { ray };
     probes = next;
     const offsetRay = new XRRay({ x: 0, y: 0, z: 0, w: 1 }, { x: ray[0], y: ray[1], z: ray[2], w: 0 });
-    for (const [kind, entity] of [['plane', 'plane'], ['depth', 'point']] as const) {
+    for (const [kind, entity] of [
+      ['plane', 'plane'],
+      ['depth', 'point'],
+    ] as const) {
       session.requestHitTestSource?.({ space: viewer, offsetRay, entityTypes: [entity] })?.then(
         (source) => (probes === next ? (next[kind] = source) : source.cancel()),
         // The session has ended, or it has no hits of this kind.

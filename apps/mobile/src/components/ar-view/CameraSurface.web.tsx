@@ -1,0 +1,51 @@
+import type { ArSession } from '@jobsite/shared/ports';
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { isWebXrSession, type WebXrSession } from '../../device/ar/webxr-session';
+import { useText } from '../../hooks/useText';
+import { GAP } from '../../theme';
+import { ActionButton, OverlayOutlet } from '../base';
+import { OverlayDrawing } from './OverlayDrawing';
+
+interface CameraSurfaceProps<Session> {
+  session: Session;
+  children: ReactNode;
+}
+
+export function CameraSurface({ session, children }: CameraSurfaceProps<ArSession>): ReactNode {
+  return isWebXrSession(session) ? <OverlayRoot session={session}>{children}</OverlayRoot> : children;
+}
+
+/** During a session the browser shows the camera and this transparent element, and nothing else of the app. */
+function OverlayRoot({ session, children }: CameraSurfaceProps<WebXrSession>): ReactElement {
+  const t = useText();
+  const isFocused = useIsFocused();
+  const needsTap = useSyncExternalStore(session.needsTap.subscribe, session.needsTap.get);
+
+  // In a browser, a View's ref is its element.
+  const setRoot = useCallback((root: unknown) => session.setRoot(root as HTMLElement | null), [session]);
+
+  return (
+    <View ref={setRoot} style={styles.root} testID="ar-overlay-root-view">
+      <OverlayDrawing marks={session.marks} />
+      {children}
+      {needsTap && (
+        <View style={styles.prompt}>
+          <ActionButton
+            icon="camera"
+            label={t('arView.showCamera')}
+            testID="ar-show-camera-btn"
+            onPress={session.resume}
+          />
+        </View>
+      )}
+      {isFocused && <OverlayOutlet />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+  prompt: { position: 'absolute', inset: 0, justifyContent: 'center', padding: GAP.xl, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,2 @@
+export { ArSurface } from './ArSurface';
+export { PracticeControls } from './PracticeControls';
