@@ -2,7 +2,16 @@
 import { join } from 'node:path';
 import { runExpo, unlessFresh, WEB_BUILD } from './workspace.mjs';
 
-const APP_SOURCES = ['src', 'assets', 'modules', 'index.ts', 'app.config.js', 'metro.config.js', 'public/index.html'];
+const APP_SOURCES = [
+  'src',
+  'assets',
+  'modules',
+  'index.ts',
+  'app.config.js',
+  'metro.config.js',
+  'public/index.html',
+  'public/search-worker.js',
+];
 const SOURCES = [
   'pnpm-lock.yaml',
   'tools/web-assets.mjs',

@@ -13,6 +13,7 @@ import { ScreenStack } from './navigation/ScreenStack';
 import { MessagesProvider } from './providers/MessagesProvider';
 import { openFileStore } from './storage/file-store';
 import { openKeyValues } from './storage/key-values';
+import { keepHouse } from './stores/housekeeping';
 import { installRuntime } from './stores/runtime';
 import { loadSettings } from './stores/settings-store';
 import { FONT_FILES } from './theme';
@@ -31,6 +32,8 @@ const starting = Promise.all([loadSettings(), fontsTried]);
 
 function StartedApp(): ReactElement {
   const { rightToLeft } = useLook();
+  // If it fails, it is tried again at the next start.
+  useEffect(() => void keepHouse().catch(() => undefined), []);
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <MessagesProvider>

@@ -1,5 +1,9 @@
 import type { MeasurementRoutes } from '@jobsite/shared/types';
+import MeasurementDetailScreen from '../screens/measure/MeasurementDetailScreen';
+import SavedMeasurementsScreen from '../screens/measure/SavedMeasurementsScreen';
 import type { ScreenTable } from './routes.types';
 
-// Fill in as `Name: () => NameScreen`, and drop the Partial.
-export const MEASUREMENT_SCREENS: Partial<ScreenTable<keyof MeasurementRoutes>> = {};
+export const MEASUREMENT_SCREENS: ScreenTable<keyof MeasurementRoutes> = {
+  Measurements: () => SavedMeasurementsScreen,
+  MeasurementDetail: () => MeasurementDetailScreen,
+};

@@ -1,9 +1,12 @@
-import { putRecord } from '@jobsite/shared/records';
+import type { Translate } from '@jobsite/shared/i18n';
+import { putRecord, removeRecord } from '@jobsite/shared/records';
+import { unlinkFromReports } from '@jobsite/shared/reports';
 import { MEASUREMENTS, type MeasurementPicture, type SavedMeasurement } from '@jobsite/shared/types';
 import { newId } from '../device/ids';
 import { latestFirst } from './collection-store';
+import { ask } from './messages-store';
 import { runtime } from './runtime';
-import { tryWriting } from './saving';
+import { saveChanges, tryWriting } from './saving';
 
 export const LATEST_MEASURED = latestFirst<SavedMeasurement>(({ createdAt }) => createdAt);
 
@@ -28,4 +31,29 @@ export async function saveNewMeasurement(
   });
   if (!saved && picture) await files.remove(file).catch(() => undefined);
   return saved ? record.id : null;
+}
+
+export function rewordMeasurement(
+  measurement: SavedMeasurement,
+  words: Pick<SavedMeasurement, 'name' | 'note'>,
+): Promise<boolean> {
+  return saveChanges(putRecord(MEASUREMENTS, { ...measurement, ...words, updatedAt: new Date().toISOString() }));
+}
+
+/** Asks first, naming the reports that link it. Resolves to whether it is gone. */
+export async function deleteMeasurementIfAgreed(measurement: SavedMeasurement, t: Translate): Promise<boolean> {
+  const { records, files } = runtime();
+  let agreed = false;
+  const written = await tryWriting(async () => {
+    const { reports, changes } = await unlinkFromReports(records, 'measurementIds', measurement.id);
+    const titles = reports.map(({ title }) => title).join(', ');
+    agreed = await ask({
+      title: t('measurement.deleteTitle'),
+      body: reports.length > 0 ? t('measurement.deleteLinked', { titles }) : t('common.cannotUndo'),
+      confirm: t('common.delete'),
+    });
+    if (agreed) await records.commit([removeRecord(MEASUREMENTS, measurement), ...changes]);
+  });
+  if (written && agreed && measurement.picture) await files.remove(measurement.picture.file).catch(() => undefined);
+  return written && agreed;
 }

@@ -6,3 +6,4 @@ export * from './motion-source';
 export * from './speech-recognizer';
 export * from './storage';
 export * from './torch';
+export * from './turns';

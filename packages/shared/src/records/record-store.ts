@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { createListeners, type KeyValueStore, type Unsubscribe } from '../ports';
+import { createListeners, createTurns, type KeyValueStore, type Unsubscribe } from '../ports';
 import type { RecordKind, StoredRecord } from '../types';
 import { decodeRecord, encodeRecord, keyOf, keyPrefix, MAX_RECORD_CHARACTERS } from './record-format';
 import { SaveFailure } from './save-failure';
@@ -27,6 +27,7 @@ export function removeRecord<T extends StoredRecord>(kind: RecordKind<T>, record
   return { action: 'remove', kind, record };
 }
 
+const WALK_STRIDE = 100;
 const REVISION_KEY = 'revision';
 // A removal is first written as this value, in the same transaction as the puts beside it.
 const REMOVED = '-';
@@ -34,7 +35,7 @@ const REMOVED = '-';
 /** Validated records, one key each. Reads and writes take turns, so a read sees every write asked for before it. */
 export class RecordStore {
   private readonly events = createListeners<RecordEvent>();
-  private queue: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = createTurns();
   private keys: Set<string> | undefined;
   private knownRevision: number | undefined;
 
@@ -56,13 +57,15 @@ export class RecordStore {
 
   /** All records of a kind, or those of one parent, in no particular order. */
   list<T extends StoredRecord>(kind: RecordKind<T>, parent?: string): Promise<RecordListing<T>> {
-    return this.inTurn(async () => {
-      const prefix = keyPrefix(kind, parent);
-      return this.read(
-        kind,
-        [...(await this.readKeys())].filter((key) => key.startsWith(prefix)),
-      );
-    });
+    return this.inTurn(async () => this.read(kind, await this.keysUnder(keyPrefix(kind, parent))));
+  }
+
+  /** Hands over a kind's readable records a few at a time, so that other reads, writes and the screen get their turn. */
+  async walk<T extends StoredRecord>(kind: RecordKind<T>, visit: (records: T[]) => Promise<void>): Promise<void> {
+    const keys = await this.inTurn(() => this.keysUnder(keyPrefix(kind)));
+    for (let from = 0; from < keys.length; from += WALK_STRIDE) {
+      await visit((await this.inTurn(() => this.read(kind, keys.slice(from, from + WALK_STRIDE)))).records);
+    }
   }
 
   /** Makes all of the changes or, rejecting, none of them. */
@@ -94,14 +97,12 @@ export class RecordStore {
     });
   }
 
-  private inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-    const result = this.queue.then(work);
-    this.queue = result.catch(() => undefined);
-    return result;
-  }
-
   private async readKeys(): Promise<Set<string>> {
     return (this.keys ??= new Set(await this.storage.getAllKeys()));
+  }
+
+  private async keysUnder(prefix: string): Promise<string[]> {
+    return [...(await this.readKeys())].filter((key) => key.startsWith(prefix));
   }
 
   private async readRevision(): Promise<number> {

@@ -1,0 +1,80 @@
+import type { Translate } from '../i18n';
+import type { DisplayFormat, SavedMeasurement } from '../types';
+import {
+  keepInOrder,
+  showAngle,
+  showArea,
+  showAreaPlusMinus,
+  showLength,
+  showNumber,
+  showPlusMinus,
+  showSlope,
+} from '../units';
+
+export interface MeasurementText {
+  /** The person's name for it, or else the tool's. */
+  title: string;
+  toolName: string;
+  value: string;
+  plusMinus: string | null;
+  /** The value and its ±, for one line. */
+  summary: string;
+  /** A sensor reading's other figures. An outline's come from `figuresOf`. */
+  rows: { label: string; value: string }[];
+  /** The word that must stand beside a practice measurement wherever it is shown. */
+  practice: string | null;
+  /** What a reader must know before relying on it. */
+  caveat: string | null;
+}
+
+function showValue(value: number, { unit }: SavedMeasurement, format: DisplayFormat): string {
+  switch (unit) {
+    case 'm':
+      return showLength(value, format);
+    case 'm2':
+      return showArea(value, format);
+    case 'deg':
+      return showAngle(value, format.locale);
+    case 'dBA':
+      return keepInOrder(`${showNumber(value, format.locale)} dB(A)`, format.locale);
+  }
+}
+
+function rowsOf(measurement: SavedMeasurement, format: DisplayFormat, t: Translate): MeasurementText['rows'] {
+  const { tool, segments, value } = measurement;
+  if (tool === 'slope') {
+    const { percent, ratio, pitch } = showSlope(value, format.locale);
+    return [
+      { label: t('toolName.slope'), value: percent },
+      { label: t('measurement.ratio'), value: `${ratio}  ·  ${pitch}` },
+    ];
+  }
+  const labels = { level: ['X', 'Y'], noise: [t('measurement.lowest'), t('measurement.highest')] };
+  if (tool !== 'level' && tool !== 'noise') return [];
+  return segments
+    .slice(0, 2)
+    .map((each, i) => ({ label: labels[tool][i], value: showValue(each, measurement, format) }));
+}
+
+/** A measurement in words, in the person's units: the same on every screen, plan and report. */
+export function describeMeasurement(
+  measurement: SavedMeasurement,
+  format: DisplayFormat,
+  t: Translate,
+): MeasurementText {
+  const { tool, name, unit, plusMinus: doubt, atLeast, practice } = measurement;
+  const toolName = t(`toolName.${tool}`);
+  const shown = showValue(measurement.value, measurement, format);
+  const value = atLeast ? keepInOrder(`≥ ${shown}`, format.locale) : shown;
+  const plusMinus = doubt === undefined ? null : (unit === 'm2' ? showAreaPlusMinus : showPlusMinus)(doubt, format);
+  return {
+    title: name || toolName,
+    toolName,
+    value,
+    plusMinus,
+    summary: plusMinus ? keepInOrder(`${value} ${plusMinus}`, format.locale) : value,
+    rows: rowsOf(measurement, format, t),
+    practice: practice ? t('measurement.practice') : null,
+    caveat: practice ? t('measurement.practiceNote') : tool === 'noise' ? t('measurement.noiseNote') : null,
+  };
+}

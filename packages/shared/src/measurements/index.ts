@@ -1,0 +1,2 @@
+export * from './describe-measurement';
+export * from './sketch';
