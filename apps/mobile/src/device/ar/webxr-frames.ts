@@ -1,6 +1,15 @@
-import { distance, NO_TURN, normalOf, ORIGIN, perspective, type Lens } from '@jobsite/shared/ar';
+import {
+  distance,
+  multiplyTurns,
+  NO_TURN,
+  normalOf,
+  ORIGIN,
+  perspective,
+  toLocal,
+  type Lens,
+} from '@jobsite/shared/ar';
 import { centreLens, completeHits, crosshairRay } from '@jobsite/shared/ar-backends';
-import type { ArAnchor, ArFrame, ArHit, ArPlane, ArPose, Vec3 } from '@jobsite/shared/ports';
+import type { ArAnchor, ArFrame, ArHit, ArPlane, ArPose, Quat, Vec3 } from '@jobsite/shared/ports';
 
 type Sighting = Pick<ArFrame, 'tracking' | 'reason' | 'anchors'> & Lens;
 
@@ -12,6 +21,8 @@ export interface XrReader {
   sight(frame: XRFrame, viewport: Lens['viewport']): Sighting;
   survey(frame: XRFrame, sighting: Sighting): Pick<ArFrame, 'hits' | 'planes'>;
 }
+
+const HALF_TURN_ABOUT_X: Quat = [1, 0, 0, 0];
 
 function poseOf({ position: p, orientation: q }: XRRigidTransform): ArPose {
   return { p: [p.x, p.y, p.z], q: [q.x, q.y, q.z, q.w] };
@@ -25,7 +36,7 @@ export async function createXrReader(session: XRSession): Promise<XrReader> {
   const world = await session.requestReferenceSpace('local');
   const viewer = await session.requestReferenceSpace('viewer');
   const anchors = new Map<string, { wanted?: ArPose; made?: XRAnchor }>();
-  const planeIds = new WeakMap<XRPlane, string>();
+  const knownPlanes = new WeakMap<XRPlane, { id: string; facesAway: boolean }>();
   let planeCount = 0;
   let toldPlanes = '';
   let lens: Lens | undefined;
@@ -69,13 +80,23 @@ export async function createXrReader(session: XRSession): Promise<XrReader> {
     return tracked;
   }
 
-  function readPlanes(frame: XRFrame): ArPlane[] {
+  function readPlanes(frame: XRFrame, camera: ArPose): ArPlane[] {
     const detected = session.enabledFeatures?.includes('plane-detection') ? frame.detectedPlanes : undefined;
     return Array.from(detected ?? []).flatMap((plane) => {
-      const pose = frame.getPose(plane.planeSpace, world);
-      const id = planeIds.get(plane) ?? `plane-${++planeCount}`;
-      planeIds.set(plane, id);
-      return pose ? [{ id, pose: poseOf(pose.transform), polygon: plane.polygon.flatMap(({ x, z }) => [x, z]) }] : [];
+      const found = frame.getPose(plane.planeSpace, world);
+      if (!found) return [];
+      const pose = poseOf(found.transform);
+      // Some systems point a plane's +Y into the surface. The side that it was first seen from is its front.
+      const known = knownPlanes.get(plane) ?? {
+        id: `plane-${++planeCount}`,
+        facesAway: toLocal(pose, camera.p)[1] < 0,
+      };
+      knownPlanes.set(plane, known);
+      return {
+        id: known.id,
+        pose: known.facesAway ? { p: pose.p, q: multiplyTurns(pose.q, HALF_TURN_ABOUT_X) } : pose,
+        polygon: plane.polygon.flatMap(({ x, z }) => [x, known.facesAway ? -z : z]),
+      };
     });
   }
 
@@ -114,7 +135,7 @@ export async function createXrReader(session: XRSession): Promise<XrReader> {
     },
     survey(frame, { tracking, camera }) {
       if (tracking !== 'normal') return { hits: [] };
-      const planes = readPlanes(frame);
+      const planes = readPlanes(frame, camera);
       const text = JSON.stringify(planes);
       const changed = text !== toldPlanes;
       toldPlanes = text;
