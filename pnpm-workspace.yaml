@@ -2,6 +2,10 @@ packages:
   - apps/*
   - packages/*
 
+ignoredBuiltDependencies:
+  - tree-sitter-cli
+  - unrs-resolver
+
 nodeLinker: hoisted
 
 onlyBuiltDependencies:
@@ -10,7 +14,5 @@ onlyBuiltDependencies:
   - esbuild
   - tree-sitter
   - tree-sitter-swift
-
-ignoredBuiltDependencies:
-  - tree-sitter-cli
-  - unrs-resolver
+patchedDependencies:
+  expo-speech-recognition: patches/expo-speech-recognition.patch
