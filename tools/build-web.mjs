@@ -21,5 +21,6 @@ const SOURCES = [
 
 await unlessFresh('web', SOURCES, join(WEB_BUILD, 'index.html'), async () => {
   await import('./web-assets.mjs');
+  process.env.JOBSITE_WEB_BUILD = '1';
   runExpo(['export', '--platform', 'web', '--output-dir', WEB_BUILD]);
 });

@@ -34,3 +34,11 @@ test('a setting that cannot be saved says so and does not change', async ({ page
   await expect(shown(page, 'message-text')).toHaveText('Not enough storage — nothing was saved');
   await expect(shown(page, 'units-metric-btn')).toBeChecked();
 });
+
+test('the browser’s own quota error reads as a full disk', async ({ page, context, baseURL }) => {
+  const browser = await context.newCDPSession(page);
+  await browser.send('Storage.overrideQuotaForOrigin', { origin: new URL(baseURL!).origin, quotaSize: 1 });
+  await openApp(page, { screen: 'Settings' });
+  await shown(page, 'units-imperial-btn').click();
+  await expect(shown(page, 'message-text')).toHaveText('Not enough storage — nothing was saved');
+});

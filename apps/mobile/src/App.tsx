@@ -1,6 +1,4 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { RecordStore } from '@jobsite/shared/records';
-import { loadAsync as loadFonts } from 'expo-font';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
@@ -8,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Directed } from './components/base';
 import { PLATFORM_DEVICES } from './device';
+import { loadFonts } from './device/fonts';
 import { useLook } from './hooks/useLook';
 import { ScreenStack } from './navigation/ScreenStack';
 import { MessagesProvider } from './providers/MessagesProvider';
@@ -16,7 +15,6 @@ import { openKeyValues } from './storage/key-values';
 import { keepHouse } from './stores/housekeeping';
 import { installRuntime } from './stores/runtime';
 import { loadSettings } from './stores/settings-store';
-import { FONT_FILES } from './theme';
 
 installRuntime({
   records: new RecordStore(openKeyValues('records')),
@@ -27,7 +25,7 @@ installRuntime({
 
 void preventAutoHideAsync();
 // Without its fonts the app still works, in the system's.
-const fontsTried = loadFonts({ ...FONT_FILES, ...MaterialCommunityIcons.font }).catch(() => undefined);
+const fontsTried = loadFonts().catch(() => undefined);
 const starting = Promise.all([loadSettings(), fontsTried]);
 
 function StartedApp(): ReactElement {

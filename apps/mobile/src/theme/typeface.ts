@@ -5,11 +5,11 @@ import { Platform } from 'react-native';
 /** Latin, Cyrillic and Vietnamese. Other scripts come from the system. */
 export const FONT_FILES = { InterMedium: Inter_500Medium, InterBold: Inter_700Bold };
 
-// A phone falls back by itself. A browser needs to be told, and to make its fallback bold without doubling Inter's weight.
+// A phone falls back by itself. A browser needs to be told to, and in which weight.
 export const FACES = Platform.select({
   web: {
     regular: { fontFamily: 'InterMedium, system-ui, sans-serif' },
-    bold: { fontFamily: 'InterBold, system-ui, sans-serif', fontWeight: '700', fontSynthesis: 'none' } as const,
+    bold: { fontFamily: 'InterBold, system-ui, sans-serif', fontWeight: '700' } as const,
   },
   default: { regular: { fontFamily: 'InterMedium' }, bold: { fontFamily: 'InterBold' } },
 });

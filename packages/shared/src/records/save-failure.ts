@@ -13,5 +13,7 @@ const DISK_FULL =
 
 export function causeOfFailure(error: unknown): SaveFailureCause {
   if (error instanceof SaveFailure) return error.reason;
-  return DISK_FULL.test(String(error)) ? 'full' : 'other';
+  // Chromium's quota error has no message, and AsyncStorage passes on nothing but the message.
+  const { type, message } = Object(error) as { type?: string; message?: string };
+  return DISK_FULL.test(String(error)) || (type === 'WebStorageError' && message === '') ? 'full' : 'other';
 }

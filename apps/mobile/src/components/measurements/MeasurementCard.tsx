@@ -31,7 +31,7 @@ export function MeasurementCard({ measurement, ref }: { measurement: SavedMeasur
   const { title, value, plusMinus, rows, caveat } = describeMeasurement(measurement, format, t);
 
   return (
-    <View ref={ref} collapsable={false} style={styles.card}>
+    <View style={styles.card}><View ref={ref} collapsable={false} style={styles.shared}>
       <View>
         <Txt kind="lead" testID="measurement-title-text">
           {title}
@@ -61,12 +61,13 @@ export function MeasurementCard({ measurement, ref }: { measurement: SavedMeasur
           <StoredPicture aria-hidden file={picture.file} style={StyleSheet.absoluteFill} />
         </Figure>
       )}
-    </View>
+    </View></View>
   );
 }
 
 const useStyles = lookStyles(({ card, colors }) => ({
-  card: { ...card, padding: GAP.lg, gap: GAP.md },
+  card: { ...card, overflow: 'hidden' },
+  shared: { padding: GAP.lg, gap: GAP.md, backgroundColor: colors.card },
   reading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: GAP.md },
   value: { fontSize: 42, lineHeight: 56, flexShrink: 1 },
   figure: {
