@@ -11,7 +11,11 @@ const app = join(scratch, 'apps/mobile');
 const read = (path) => readFileSync(join(app, path), 'utf8');
 
 function runBin(script, args, env = {}, cwd = app) {
-  const options = { cwd, encoding: 'utf8', env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1', ...env } };
+  const options = {
+    cwd,
+    encoding: 'utf8',
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1', ...env },
+  };
   return execFileSync(process.execPath, [join(ROOT, 'node_modules', script), ...args], options);
 }
 

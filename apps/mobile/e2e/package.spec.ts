@@ -24,7 +24,11 @@ const test = base.extend<{ site: { url: string; close: () => void } }>({
   serviceWorkers: 'allow',
 });
 
-test('the packaged app runs from a subfolder, and then with no network @acceptance', async ({ page, context, site }) => {
+test('the packaged app runs from a subfolder, and then with no network @acceptance', async ({
+  page,
+  context,
+  site,
+}) => {
   await openApp(page);
   await page.waitForFunction(() => navigator.serviceWorker.controller, null, { timeout: 90_000 });
   site.close();

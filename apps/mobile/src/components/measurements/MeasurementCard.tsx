@@ -31,37 +31,39 @@ export function MeasurementCard({ measurement, ref }: { measurement: SavedMeasur
   const { title, value, plusMinus, rows, caveat } = describeMeasurement(measurement, format, t);
 
   return (
-    <View style={styles.card}><View ref={ref} collapsable={false} style={styles.shared}>
-      <View>
-        <Txt kind="lead" testID="measurement-title-text">
-          {title}
-        </Txt>
-        <View style={styles.reading}>
-          <Txt kind="reading" testID="measurement-value-text" style={styles.value}>
-            {value}
+    <View style={styles.card}>
+      <View ref={ref} collapsable={false} style={styles.shared}>
+        <View>
+          <Txt kind="lead" testID="measurement-title-text">
+            {title}
           </Txt>
-          {plusMinus && (
-            <Txt kind="heading" tone="secondary" testID="measurement-doubt-text">
-              {plusMinus}
+          <View style={styles.reading}>
+            <Txt kind="reading" testID="measurement-value-text" style={styles.value}>
+              {value}
             </Txt>
-          )}
+            {plusMinus && (
+              <Txt kind="heading" tone="secondary" testID="measurement-doubt-text">
+                {plusMinus}
+              </Txt>
+            )}
+          </View>
+          <Txt kind="caption" tone="secondary">
+            {showDate(createdAt, format.locale, 'moment')}
+          </Txt>
         </View>
-        <Txt kind="caption" tone="secondary">
-          {showDate(createdAt, format.locale, 'moment')}
-        </Txt>
+        {caveat && <Callout accent="amber" text={caveat} testID="measurement-caveat" />}
+        {!!note && <Txt testID="measurement-note-text">{note}</Txt>}
+        {rows.map((row) => (
+          <FigureRow key={row.label} {...row} />
+        ))}
+        {outline && <Figure drawing={drawSketch(outline, format)} label={t('measurement.sketch')} />}
+        {outline && picture && (
+          <Figure drawing={drawOverPicture(outline, picture, format)} label={t('measurement.picture')}>
+            <StoredPicture aria-hidden file={picture.file} style={StyleSheet.absoluteFill} />
+          </Figure>
+        )}
       </View>
-      {caveat && <Callout accent="amber" text={caveat} testID="measurement-caveat" />}
-      {!!note && <Txt testID="measurement-note-text">{note}</Txt>}
-      {rows.map((row) => (
-        <FigureRow key={row.label} {...row} />
-      ))}
-      {outline && <Figure drawing={drawSketch(outline, format)} label={t('measurement.sketch')} />}
-      {outline && picture && (
-        <Figure drawing={drawOverPicture(outline, picture, format)} label={t('measurement.picture')}>
-          <StoredPicture aria-hidden file={picture.file} style={StyleSheet.absoluteFill} />
-        </Figure>
-      )}
-    </View></View>
+    </View>
   );
 }
 
