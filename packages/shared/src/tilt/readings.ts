@@ -15,8 +15,8 @@ export interface TiltReading {
    */
   x: number;
   /**
-   * Level: how high the top is, or 0 on an edge. Plumb: how far the top leans away. Protractor: the turn from
-   * upright, anticlockwise. Slope: how high the phone's top end is.
+   * Level: how high the top is, or 0 on an edge. Plumb: how far the top leans away. Protractor: 0.
+   * Slope: how high the phone's top end is.
    */
   y: number;
 }
@@ -71,7 +71,7 @@ export const TILT_RULES: Record<TiltTool, TiltRule> = {
     read(up, _stance, zero = Y_AXIS) {
       if (Math.abs(elevation(up, Z_AXIS)) > 90 - PROTRACTOR_LEAST_RAISE_DEGREES) return null;
       const x = Math.atan2(up.x * zero.y - up.y * zero.x, dot({ ...up, z: 0 }, zero)) * DEGREES;
-      return { angle: Math.abs(x), x, y: Math.atan2(up.x, up.y) * DEGREES };
+      return { angle: Math.abs(x), x, y: 0 };
     },
   },
   // Always along the phone's long side: a roof past 45° stays a roof, and rolling on a pipe adds nothing.

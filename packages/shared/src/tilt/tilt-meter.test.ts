@@ -28,7 +28,7 @@ async function started(tool: TiltTool, store = new RecordStore(memoryKeyValues()
 describe('calibration', () => {
   it('is kept for one stance of one tool, until it is reset', async () => {
     const { store, zeroAt } = await started('level');
-    expect(await zeroAt(pose(2, 0))).toBe(true);
+    expect(await zeroAt(pose(2, 0))).toBe('zeroed');
 
     const { meter, angleAt } = await started('level', store);
     expect(angleAt(pose(87, -90))).toBeCloseTo(3);
@@ -48,9 +48,9 @@ describe('calibration', () => {
     motion.play(rocking, 1);
     const done = meter.calibrate();
     motion.play(rocking, 3);
-    expect(await done).toBe(false);
+    expect(await done).toBe('moving');
     expect(angleAt(pose(5, 0))).toBeCloseTo(5);
-    expect(meter.getState()).toMatchObject({ calibration: 'refused', zeroed: false });
+    expect(meter.getState()).toMatchObject({ calibrating: false, zeroed: false });
   });
 
   it('waits out the jolt of the tap', async () => {
@@ -59,7 +59,7 @@ describe('calibration', () => {
     motion.play(pose(4, 0), 0.1);
     const done = meter.calibrate();
     motion.play(pose(1, 0));
-    expect(await done).toBe(true);
+    expect(await done).toBe('zeroed');
     expect(angleAt(pose(1, 0))).toBeLessThan(0.05);
   });
 
@@ -152,7 +152,7 @@ describe('the sensor', () => {
     motion.play(pose(2, 0), 0.1);
     const done = meter.calibrate();
     meter.stop();
-    expect(await done).toBe(false);
+    expect(await done).toBe('cancelled');
     expect([motion.watchers, vi.getTimerCount(), meter.getState().reading]).toEqual([0, 0, null]);
   });
 });

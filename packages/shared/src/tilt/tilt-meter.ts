@@ -14,8 +14,12 @@ export interface TiltState {
   held: boolean;
   /** Whether the reading is counted from a calibration. */
   zeroed: boolean;
-  calibration: 'waiting' | 'refused' | null;
+  /** Waiting for the phone to come to rest. */
+  calibrating: boolean;
 }
+
+/** `moving`: the phone never came to rest. `cancelled`: there was no reading, or it was lost meanwhile. */
+type NoZero = 'moving' | 'cancelled';
 
 // Figures that change faster than this cannot be read.
 const FIGURES_EVERY_S = 0.12;
@@ -40,14 +44,14 @@ export class TiltMeter extends Instrument<TiltState> {
   private shownAt = -Infinity;
   private nearAt = -Infinity;
   private buzzDue = true;
-  private pending: { since?: number; finish(zero: UpVector | null): void } | undefined;
+  private pending: { since?: number; finish(zero: UpVector | NoZero): void } | undefined;
 
   constructor(
     readonly tool: TiltTool,
     private readonly source: MotionSource,
     store: RecordStore,
   ) {
-    super({ reading: null, problem: null, held: false, zeroed: false, calibration: null });
+    super({ reading: null, problem: null, held: false, zeroed: false, calibrating: false });
     this.kept = keptZeros(store, tool);
   }
 
@@ -70,17 +74,22 @@ export class TiltMeter extends Instrument<TiltState> {
 
   toggleHold(): void {
     if (this.state.held) this.update({ held: false, ...(this.state.problem && { reading: null }) });
-    else if (this.state.reading) this.update({ held: true });
+    else if (this.state.reading) {
+      // The drawing runs a little ahead of the figures, and must stop where they did.
+      this.frames.emit(this.state.reading);
+      this.update({ held: true });
+    }
   }
 
-  /** Zeroes on the present surface once the phone is still. False if it never was; rejects if it cannot be kept. */
-  async calibrate(): Promise<boolean> {
-    if (this.pending || this.state.problem || !this.state.reading) return false;
-    this.update({ held: false, calibration: 'waiting' });
-    const zero = await new Promise<UpVector | null>((finish) => (this.pending = { finish }));
-    if (!zero || !this.stance) return false;
-    await this.keep({ ...this.zeros, [this.stance]: zero });
-    return true;
+  /** Zeroes on the present surface once the phone is still. Rejects if the zero cannot be kept. */
+  async calibrate(): Promise<'zeroed' | NoZero> {
+    if (this.pending || this.state.problem || !this.state.reading) return 'cancelled';
+    this.update({ held: false, calibrating: true });
+    const zero = await new Promise<UpVector | NoZero>((finish) => (this.pending = { finish }));
+    if (typeof zero === 'string') return zero;
+    const stance = nearestStance(zero, TILT_RULES[this.tool].stances, this.stance);
+    await this.keep({ ...this.zeros, [stance]: zero });
+    return 'zeroed';
   }
 
   /** Forgets the calibration of the reading's stance. Rejects if that cannot be kept. */
@@ -118,14 +127,14 @@ export class TiltMeter extends Instrument<TiltState> {
     const stance = (this.stance = nearestStance(up, rule.stances, this.stance));
     const angles = rule.read(up, stance, this.zeros[stance]);
     if (!angles) {
-      this.endCalibration(null, null);
+      this.endCalibration('cancelled');
       return this.update({ reading: null, problem: 'pose' });
     }
     const reading = { ...angles, stance };
     this.frames.emit(reading);
     this.awaitRest(sample.time);
     const buzzed = this.noticeTrue(reading, sample.time);
-    if (buzzed || !this.state.reading || Math.abs(sample.time - this.shownAt) >= FIGURES_EVERY_S) {
+    if (buzzed || stance !== this.state.reading?.stance || Math.abs(sample.time - this.shownAt) >= FIGURES_EVERY_S) {
       this.shownAt = sample.time;
       this.update({ reading, problem: null, zeroed: stance in this.zeros });
     }
@@ -134,14 +143,14 @@ export class TiltMeter extends Instrument<TiltState> {
   private awaitRest(time: number): void {
     if (!this.pending) return;
     const zero = this.filter.restingUp();
-    if (zero) this.endCalibration(zero, null);
-    else if (time - (this.pending.since ??= time) > REST_WITHIN_S) this.endCalibration(null, 'refused');
+    if (zero) this.endCalibration(zero);
+    else if (time - (this.pending.since ??= time) > REST_WITHIN_S) this.endCalibration('moving');
   }
 
-  private endCalibration(zero: UpVector | null, calibration: 'refused' | null): void {
+  private endCalibration(zero: UpVector | NoZero): void {
     this.pending?.finish(zero);
     this.pending = undefined;
-    this.update({ calibration });
+    this.update({ calibrating: false });
   }
 
   private noticeTrue(reading: TiltReading, time: number): boolean {
@@ -157,7 +166,7 @@ export class TiltMeter extends Instrument<TiltState> {
   private fail(problem: SensorProblem | null): void {
     this.watchdog.stop();
     this.filter = new UpFilter();
-    this.endCalibration(null, null);
+    this.endCalibration('cancelled');
     this.update({ problem, ...(!this.state.held && { reading: null }) });
   }
 }

@@ -1,0 +1,174 @@
+import type { Page } from '@playwright/test';
+import { expect, fillDisk, openApp, shown, storedRecords, test } from './support/test';
+
+test.use({ permissions: ['accelerometer', 'gyroscope'] });
+
+/** Gives Chromium an orientation sensor. The result poses it: the top raised by `beta`, the left side by `gamma`. */
+async function attachSensor(page: Page, available = true) {
+  const session = await page.context().newCDPSession(page);
+  for (const type of ['relative-orientation', 'absolute-orientation'] as const) {
+    await session.send('Emulation.setSensorOverrideEnabled', { enabled: true, type, metadata: { available } });
+  }
+  return async (beta: number, gamma: number) => {
+    const [b, g] = [beta, gamma].map((degrees) => (degrees * Math.PI) / 360);
+    const { sin, cos } = Math;
+    const quaternion = { x: sin(b) * cos(g), y: cos(b) * sin(g), z: sin(b) * sin(g), w: cos(b) * cos(g) };
+    await session.send('Emulation.setSensorOverrideReadings', {
+      type: 'relative-orientation',
+      reading: { quaternion },
+    });
+  };
+}
+
+async function openPosed(page: Page, screen: string, beta: number, gamma: number, language = 'en') {
+  const pose = await attachSensor(page);
+  await openApp(page, { screen, settings: { language } });
+  await pose(beta, gamma);
+  return pose;
+}
+
+/** Where the middle of a drawn part is, from the middle of the screen's width and from the top. */
+async function placeOf(page: Page, testId: string) {
+  const box = (await shown(page, testId).boundingBox())!;
+  return { x: box.x + box.width / 2 - page.viewportSize()!.width / 2, y: box.y + box.height / 2 };
+}
+
+const reading = (page: Page) => shown(page, 'reading-text');
+
+test.describe('angle tools', { tag: '@sensors' }, () => {
+  test('the level reads X and Y, and its bubble goes to the high side', async ({ page }) => {
+    const pose = await openPosed(page, 'Level', 0, 0);
+    await expect(shown(page, 'status-text')).toHaveText('Level');
+    const middle = await placeOf(page, 'bubble');
+
+    await pose(3, -4);
+    await expect(reading(page)).toHaveText('5.0°');
+    await expect(shown(page, 'x-text')).toHaveText('4.0°');
+    await expect(shown(page, 'y-text')).toHaveText('3.0°');
+    await expect(shown(page, 'status-text')).toHaveCount(0);
+    const moved = await placeOf(page, 'bubble');
+    expect(moved.x - middle.x).toBeGreaterThan(20);
+    expect(middle.y - moved.y).toBeGreaterThan(20);
+
+    // On its left edge with its top end raised, the high side is the screen's top.
+    await pose(0, -90);
+    await expect(shown(page, 'status-text')).toHaveText('Level');
+    const onEdge = await placeOf(page, 'bubble');
+    await pose(2, -90);
+    await expect(reading(page)).toHaveText('2.0°');
+    expect(onEdge.y - (await placeOf(page, 'bubble')).y).toBeGreaterThan(15);
+  });
+
+  test('the level is not mirrored in a right-to-left language', async ({ page }) => {
+    await openPosed(page, 'Level', 0, -4, 'ar');
+    await expect(page.locator('html')).toHaveAttribute('dir', 'rtl');
+    await expect.poll(async () => (await placeOf(page, 'bubble')).x).toBeGreaterThan(20);
+  });
+
+  test('a calibration is kept for its orientation only, with a badge, until Reset', async ({ page }) => {
+    const pose = await openPosed(page, 'Level', 2, 0);
+    await expect(reading(page)).toHaveText('2.0°');
+    await shown(page, 'calibrate-btn').click();
+    await expect(reading(page)).toHaveText('0.0°');
+
+    await page.reload();
+    await pose(88, -90);
+    await expect(reading(page)).toHaveText('2.0°');
+    await expect(shown(page, 'zeroed-text')).toHaveCount(0);
+    await pose(5, 0);
+    await expect(reading(page)).toHaveText('3.0°');
+    await expect(shown(page, 'zeroed-text')).toHaveText('Zeroed');
+    await shown(page, 'reset-zero-btn').click();
+    await expect(reading(page)).toHaveText('5.0°');
+    await expect(shown(page, 'zeroed-text')).toHaveCount(0);
+  });
+
+  test('a held reading survives a full disk and is then saved', async ({ page }) => {
+    const pose = await openPosed(page, 'Level', 3, -4);
+    await expect(reading(page)).toHaveText('5.0°');
+    await shown(page, 'hold-btn').click();
+    await pose(20, 0);
+    await shown(page, 'save-reading-btn').click();
+    await shown(page, 'measurement-name-input').fill('Kitchen worktop');
+    await expect(shown(page, 'taken-text')).toHaveText('5.0°');
+
+    const freeDisk = await fillDisk(page);
+    await shown(page, 'measurement-save-btn').click();
+    await expect(page.getByText('Not enough storage — nothing was saved')).toBeVisible();
+    await freeDisk();
+    await shown(page, 'measurement-save-btn').click();
+    await expect(shown(page, 'measurement-panel')).toHaveCount(0);
+    const [value, ...segments] = [5, 4, 3].map((degrees) => expect.closeTo(degrees, 1));
+    expect(await storedRecords(page, 'measurement/')).toMatchObject([
+      { tool: 'level', name: 'Kitchen worktop', unit: 'deg', value, segments },
+    ]);
+
+    await expect(reading(page)).toHaveText('5.0°');
+    await shown(page, 'hold-btn').click();
+    await expect(reading(page)).toHaveText('20.0°');
+  });
+
+  test('the plumb line hangs towards the lean, and asks to be stood up', async ({ page }) => {
+    const pose = await openPosed(page, 'Plumb', 87, -90);
+    await expect(reading(page)).toHaveText('3.0°');
+    await expect(shown(page, 'sideways-text')).toHaveText('3.0°');
+    await expect(shown(page, 'front-to-back-text')).toHaveText('0.0°');
+    expect((await placeOf(page, 'bob')).x).toBeLessThan(-10);
+    await pose(0, 0);
+    await expect(shown(page, 'tilt-problem')).toContainText('Stand the phone up');
+  });
+
+  test('the protractor measures between two lines, and refuses to lie flat', async ({ page }) => {
+    const pose = await openPosed(page, 'Protractor', 0, 0);
+    await expect(shown(page, 'tilt-problem')).toContainText('lies flat');
+    await expect(shown(page, 'save-reading-btn')).toBeDisabled();
+
+    await pose(80, -90);
+    await expect(reading(page)).toHaveText('10.0°');
+    await shown(page, 'calibrate-btn').click();
+    await expect(reading(page)).toHaveText('0.0°');
+    await pose(-32.5, -90);
+    await expect(reading(page)).toHaveText('112.5°');
+    await expect(shown(page, 'supplement-text')).toHaveText('67.5°');
+  });
+
+  test('slope shows a drain and a steep roof in every form', async ({ page }) => {
+    const pose = await openPosed(page, 'Slope', 0.6, 0);
+    await expect(reading(page)).toHaveText('0.6°');
+    await expect(shown(page, 'percent-text')).toHaveText('1.0%');
+    await expect(shown(page, 'ratio-text')).toHaveText('1:95.5');
+    await pose(49.4, 0);
+    await expect(shown(page, 'pitch-text')).toHaveText('14:12');
+    await pose(0, 20);
+    await expect(shown(page, 'hint-text')).toContainText('steeper another way');
+  });
+
+  test('a device without the sensor says so, and shows no reading', async ({ page }) => {
+    await attachSensor(page, false);
+    await openApp(page, { screen: 'Level' });
+    await expect(shown(page, 'tilt-problem')).toContainText('no motion sensor');
+    await expect(reading(page)).toHaveCount(0);
+  });
+
+  test('a sensor that never answers says so, and is used once it does', async ({ page }) => {
+    const pose = await attachSensor(page);
+    await openApp(page, { screen: 'Slope' });
+    await expect(shown(page, 'tilt-problem')).toContainText('isn’t answering');
+    await pose(10, 0);
+    await expect(reading(page)).toHaveText('10.0°');
+  });
+
+  test('the sensor is let go when the screen is left', async ({ page }) => {
+    await openPosed(page, 'Level', 1, 0);
+    await expect(reading(page)).toHaveText('1.0°');
+    const session = await page.context().newCDPSession(page);
+    const listeners = async () => {
+      const { result } = await session.send('Runtime.evaluate', { expression: 'window' });
+      const found = await session.send('DOMDebugger.getEventListeners', { objectId: result.objectId! });
+      return found.listeners.filter(({ type }) => type === 'deviceorientation').length;
+    };
+    expect(await listeners()).toBe(1);
+    await shown(page, 'back-btn').click();
+    await expect.poll(listeners).toBe(0);
+  });
+});

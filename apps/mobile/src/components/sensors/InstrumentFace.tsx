@@ -1,0 +1,106 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View, type LayoutChangeEvent } from 'react-native';
+import { lookStyles } from '../../hooks/useLook';
+import { GAP } from '../../theme';
+import { Directed, Txt } from '../base';
+
+export interface SideFigure {
+  label: string;
+  value: string;
+  testID: string;
+}
+
+interface InstrumentFaceProps {
+  reading: string;
+  unit?: string;
+  /** Under the reading. Its room is kept, so that nothing jumps when it comes and goes. */
+  status?: ReactNode;
+  /** Draws the dial on a square of this size. */
+  dial: (size: number) => ReactNode;
+  figures: readonly SideFigure[];
+  /** Clockwise, to stay upright for someone who has turned the phone. */
+  quarterTurns?: number;
+}
+
+const READING_SIZE = 76;
+const READING_HEIGHT = 84;
+const STATUS_HEIGHT = 28;
+const LEAST_DIAL = 170;
+
+/** A huge reading, its dial and the lesser figures. It takes the room that the screen has left. */
+export function InstrumentFace(props: InstrumentFaceProps): ReactElement {
+  const { reading, unit, status, dial, figures, quarterTurns = 0 } = props;
+  const styles = useStyles();
+  const [room, setRoom] = useState({ width: 0, height: 0 });
+  const [dialSize, setDialSize] = useState(0);
+  const [width, height] = quarterTurns % 2 === 0 ? [room.width, room.height] : [room.height, room.width];
+
+  const handleDialRoom = ({ nativeEvent: { layout } }: LayoutChangeEvent): void =>
+    setDialSize(Math.floor(Math.min(layout.width, layout.height)));
+
+  return (
+    <View style={styles.card}>
+      <View style={styles.stage} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
+        <Directed
+          direction="ltr"
+          testID="instrument-face"
+          style={[styles.face, { width, height, transform: [{ rotate: `${quarterTurns * 90}deg` }] }]}
+        >
+          <View style={styles.readingRow}>
+            <Txt kind="reading" testID="reading-text" numberOfLines={1} style={styles.reading}>
+              {reading}
+            </Txt>
+            {unit && <Txt kind="lead">{unit}</Txt>}
+          </View>
+          <View aria-live="polite" style={styles.status}>
+            {status}
+          </View>
+          <View aria-hidden style={styles.dialRoom} onLayout={handleDialRoom}>
+            <View style={[styles.dial, { width: dialSize, height: dialSize }]}>{dialSize > 0 && dial(dialSize)}</View>
+          </View>
+        </Directed>
+      </View>
+      {figures.length > 0 && (
+        <View style={styles.figures}>
+          {figures.map(({ label, value, testID }) => (
+            <View key={testID} accessible style={styles.figure}>
+              <Txt kind="caption" tone="secondary" centered>
+                {label}
+              </Txt>
+              <Txt kind="heading" centered testID={testID} style={styles.figureValue}>
+                {value}
+              </Txt>
+            </View>
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = lookStyles(({ card, colors, line, textScale }) => ({
+  card: { ...card, flexGrow: 1, padding: GAP.md, gap: GAP.md },
+  stage: {
+    flexGrow: 1,
+    minHeight: READING_HEIGHT + STATUS_HEIGHT * textScale + LEAST_DIAL,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  face: { position: 'absolute' },
+  readingRow: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'center', gap: GAP.sm },
+  reading: { fontSize: READING_SIZE, lineHeight: READING_HEIGHT, writingDirection: 'ltr' },
+  status: { flexDirection: 'row', justifyContent: 'center', minHeight: STATUS_HEIGHT * textScale },
+  dialRoom: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  dial: { position: 'absolute' },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: GAP.xs,
+    paddingTop: GAP.sm,
+    borderTopWidth: line,
+    borderColor: colors.divider,
+  },
+  // Widths do not follow the figures, which change all the time.
+  figure: { flexGrow: 1, flexBasis: 88 * textScale, justifyContent: 'space-between' },
+  figureValue: { fontVariant: ['tabular-nums'] },
+}));

@@ -1,0 +1,124 @@
+import type { MessageKey } from '@jobsite/shared/i18n';
+import { QUARTER_TURNS, type TiltMeter, type TiltState } from '@jobsite/shared/tilt';
+import { showAngle } from '@jobsite/shared/units';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { buzz } from '../../device/haptics';
+import { useFormat } from '../../hooks/useFormat';
+import { useText } from '../../hooks/useText';
+import { tell } from '../../stores/messages-store';
+import { tryWriting } from '../../stores/saving';
+import { GAP } from '../../theme';
+import { ActionButton, DockKey, ScreenFrame, StatusTag, ToolDock, Txt } from '../base';
+import { InstrumentFace, type SideFigure } from './InstrumentFace';
+import { SaveReadingKey } from './SaveReadingKey';
+import { TiltProblem } from './TiltProblem';
+
+interface TiltFrameProps {
+  meter: TiltMeter;
+  state: TiltState;
+  /** How to hold the phone, or what to do next. */
+  hint: MessageKey;
+  /** Makes the hint a warning. */
+  warns?: boolean;
+  /** The word for a reading that has come true, while it has. */
+  verdict?: MessageKey;
+  dial: (size: number) => ReactNode;
+  figures: readonly SideFigure[];
+}
+
+/** What the level, plumb line, protractor and slope screens share. */
+export function TiltFrame({ meter, state, hint, warns, verdict, dial, figures }: TiltFrameProps): ReactElement {
+  const { reading, problem, held, zeroed, calibrating } = state;
+  const t = useText();
+  const { locale } = useFormat();
+
+  const handleCalibrate = (): Promise<boolean> =>
+    tryWriting(async () => {
+      const outcome = await meter.calibrate();
+      if (outcome === 'zeroed') buzz('placed');
+      if (outcome === 'moving') tell({ key: 'tilt.moved', tone: 'failed' });
+    });
+
+  const handleHold = (): void => {
+    meter.toggleHold();
+    buzz('choice');
+  };
+
+  const status = calibrating ? (
+    <StatusTag icon="timer-sand" text={t('tilt.keepStill')} testID="status-text" />
+  ) : held ? (
+    <StatusTag icon="pause" accent="amber" text={t('tilt.held')} testID="status-text" />
+  ) : (
+    verdict && <StatusTag accent="green" text={t(verdict)} testID="status-text" />
+  );
+
+  const dock = (
+    <ToolDock>
+      <DockKey
+        icon="target"
+        label={t('tilt.calibrate')}
+        testID="calibrate-btn"
+        disabled={!reading || calibrating}
+        onPress={handleCalibrate}
+      />
+      <DockKey
+        icon={held ? 'play' : 'pause'}
+        label={t('tilt.hold')}
+        role="switch"
+        aria-checked={held}
+        testID="hold-btn"
+        lit={held}
+        disabled={!reading || calibrating}
+        onPress={handleHold}
+      />
+      <SaveReadingKey meter={meter} show={({ value }) => showAngle(value, locale)} disabled={!reading} />
+    </ToolDock>
+  );
+
+  return (
+    <ScreenFrame title={t(`toolName.${meter.tool}`)} testID={`${meter.tool}-screen`} dock={dock}>
+      {problem && !reading ? (
+        <TiltProblem meter={meter} problem={problem} />
+      ) : (
+        <>
+          {reading && zeroed && (
+            <View style={styles.zeroed}>
+              <View style={styles.badge}>
+                <StatusTag icon="target" accent="amber" text={t('tilt.zeroed')} testID="zeroed-text" />
+              </View>
+              <ActionButton
+                kind="plain"
+                icon="restore"
+                label={t('tilt.reset')}
+                testID="reset-zero-btn"
+                onPress={() => tryWriting(() => meter.resetZero())}
+              />
+            </View>
+          )}
+          <InstrumentFace
+            reading={reading ? showAngle(reading.angle, locale) : '–'}
+            status={status}
+            dial={(size) => reading && dial(size)}
+            figures={figures}
+            quarterTurns={reading ? QUARTER_TURNS[reading.stance] : 0}
+          />
+          <Txt kind={warns ? 'tag' : 'caption'} tone={warns ? 'red' : 'secondary'} centered testID="hint-text">
+            {t(hint)}
+          </Txt>
+        </>
+      )}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  zeroed: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginVertical: -GAP.md,
+  },
+  badge: { maxWidth: '100%' },
+});

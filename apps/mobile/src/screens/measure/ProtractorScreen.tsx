@@ -1,0 +1,24 @@
+import { showAngle } from '@jobsite/shared/units';
+import type { ReactElement } from 'react';
+import { ProtractorDial } from '../../components/sensors/ProtractorDial';
+import { TiltFrame } from '../../components/sensors/TiltFrame';
+import { useFormat } from '../../hooks/useFormat';
+import { useText } from '../../hooks/useText';
+import { useTiltMeter } from '../../hooks/useTiltMeter';
+
+export default function ProtractorScreen(): ReactElement {
+  const [meter, state] = useTiltMeter('protractor');
+  const t = useText();
+  const { locale } = useFormat();
+  const supplement = state.reading ? showAngle(180 - state.reading.angle, locale) : '–';
+
+  return (
+    <TiltFrame
+      meter={meter}
+      state={state}
+      hint={state.zeroed ? 'tilt.lineBHint' : 'tilt.lineAHint'}
+      dial={(size) => <ProtractorDial meter={meter} size={size} />}
+      figures={[{ label: t('tilt.supplement'), value: supplement, testID: 'supplement-text' }]}
+    />
+  );
+}
