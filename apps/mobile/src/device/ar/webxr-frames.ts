@@ -126,10 +126,9 @@ export async function createXrReader(session: XRSession): Promise<XrReader> {
         const blind = lens ?? { camera: { p: ORIGIN, q: NO_TURN }, projection: perspective(1, 1), viewport };
         return { ...blind, tracking: 'none', reason: lens ? 'relocalizing' : 'starting', anchors: [] };
       }
-      const [view] = pose.views;
-      const projection = Array.from(view.projectionMatrix);
+      const projection = Array.from(pose.views[0].projectionMatrix);
       aimProbes(crosshairRay(projection));
-      lens = centreLens({ camera: poseOf(view.transform), projection, viewport });
+      lens = centreLens({ camera: poseOf(pose.transform), projection, viewport });
       if (pose.emulatedPosition) return { ...lens, tracking: 'limited', reason: 'features', anchors: [] };
       return { ...lens, tracking: 'normal', anchors: readAnchors(frame) };
     },

@@ -1,0 +1,45 @@
+import { subtract, turnFromYawPitch, yawPitchOf } from '@jobsite/shared/ar';
+import type { Vec3 } from '@jobsite/shared/ports';
+import type { Page } from '@playwright/test';
+import { build } from 'esbuild';
+import { readFileSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+
+const bundles = new Map<string, string>();
+
+/** A file of this folder as one script for the page. */
+export async function pageScript(file: string): Promise<string> {
+  if (!bundles.has(file)) {
+    const { outputFiles } = await build({
+      entryPoints: [join(__dirname, file)],
+      bundle: true,
+      write: false,
+      // The rooms that @iwer/sem would load by itself. `enterRoom` hands it one.
+      external: ['../captures/*'],
+    });
+    bundles.set(file, outputFiles[0].text);
+  }
+  return bundles.get(file)!;
+}
+
+export function roomScan(room: string): string {
+  return readFileSync(join(dirname(require.resolve('@iwer/sem')), '../../captures', `${room}.json`), 'utf8');
+}
+
+/** Gives every page that is opened from now on WebXR, in one of @iwer/sem's scanned rooms. */
+export async function enterRoom(page: Page, room: string) {
+  const emulator = await pageScript('webxr-page.ts');
+  await page.addInitScript(`${emulator};window.phone.device.sem.loadEnvironment(${roomScan(room)});`);
+}
+
+/** Holds the phone at `eye`, pointing at `target`, both in the scan's coordinates. */
+export async function pointPhone(page: Page, eye: Vec3, target: Vec3) {
+  const { yaw, pitch } = yawPitchOf(subtract(target, eye));
+  await page.evaluate(
+    ({ p, q }) => {
+      window.phone.device.position.set(...p);
+      window.phone.device.quaternion.set(...q);
+    },
+    { p: eye, q: turnFromYawPitch(yaw, pitch) },
+  );
+}
