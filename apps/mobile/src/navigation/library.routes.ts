@@ -1,5 +1,13 @@
 import type { LibraryRoutes } from '@jobsite/shared/types';
+import ArticlesScreen from '../screens/learn/ArticlesScreen';
+import LibraryEntryScreen from '../screens/reference/LibraryEntryScreen';
+import ReferenceTableScreen from '../screens/reference/ReferenceTableScreen';
+import StarredScreen from '../screens/reference/StarredScreen';
 import type { ScreenTable } from './routes.types';
 
-// Fill in as `Name: () => NameScreen`, and drop the Partial.
-export const LIBRARY_SCREENS: Partial<ScreenTable<keyof LibraryRoutes>> = {};
+export const LIBRARY_SCREENS: ScreenTable<keyof LibraryRoutes> = {
+  ReferenceTable: () => ReferenceTableScreen,
+  Articles: () => ArticlesScreen,
+  LibraryEntry: () => LibraryEntryScreen,
+  Favorites: () => StarredScreen,
+};

@@ -19,6 +19,7 @@ export function buildLibrary(pack: ContentPack, language: LanguageCode, locale: 
 
   return {
     language,
+    locale,
     entries,
     find: (id) => byId.get(id),
     relatedTo: (entry) => [...new Set(relatedIds(entry))].flatMap((id) => (id !== entry.id && byId.get(id)) || []),

@@ -24,6 +24,14 @@ export interface Passage {
   warns?: boolean;
 }
 
+/** The table, trade or family of tools that an entry is listed under. */
+export interface Shelf {
+  id: string;
+  name: string;
+  /** It holds US sizes. */
+  inch?: boolean;
+}
+
 /** A reference card or an article, ready to show: in one language, with its figures written for one locale. */
 export interface LibraryEntry {
   /** The same in every language. Favorites and history store it, so it never changes. */
@@ -31,8 +39,7 @@ export interface LibraryEntry {
   type: 'reference' | ArticleKind;
   /** Reference cards only. */
   category?: ReferenceCategory;
-  /** The table, trade or family of tools that it is listed under. */
-  shelf?: { id: string; name: string };
+  shelf?: Shelf;
   title: string;
   aliases: readonly string[];
   /** The most useful first. */
@@ -47,6 +54,7 @@ export interface LibraryEntry {
 
 export interface Library {
   language: LanguageCode;
+  locale: string;
   entries: readonly LibraryEntry[];
   find(id: string): LibraryEntry | undefined;
   relatedTo(entry: LibraryEntry): LibraryEntry[];

@@ -6,6 +6,8 @@ import { SAFETY_LIMITS } from './tables/safety-limits';
 import type { CardTable, Field, TableRow } from './tables/table.types';
 
 const TOOL_HEADINGS = ['purpose', 'use', 'mistake', 'danger'] as const;
+/** Right-to-left text would turn 30 °C round, as C° 30. */
+const AMOUNT_IN_PROSE = /[\d٠-٩۰-۹]+(\/[\d٠-٩۰-۹]+|\s?(°C|m\/s|dB))/g;
 
 interface TableCard {
   entry: LibraryEntry;
@@ -25,18 +27,6 @@ function finish(parts: Parts, keywords = ''): LibraryEntry {
     keywords,
   ];
   return { ...entry, body: lines.filter(Boolean).join('\n') };
-}
-
-/** Reads `[title, aliases, ...paragraphs]`. Aliases may be separated by any script's comma. */
-function written([title, aliases, ...paragraphs]: string[]): Pick<LibraryEntry, 'title' | 'aliases' | 'passages'> {
-  return {
-    title,
-    aliases: aliases
-      .split(/[,،、，]/)
-      .map((alias) => alias.trim())
-      .filter(Boolean),
-    passages: paragraphs.map((text) => ({ text })),
-  };
 }
 
 /** Made of characters that are safe in an address: `#10-24 UNC` gives `no10-24-UNC`. */
@@ -73,21 +63,21 @@ export class EntryWriter {
     return [
       ...Object.entries(TOOL_SHELVES).flatMap(([shelf, ids]) =>
         ids.map((id) => {
-          const text = written(tools[id]);
+          const text = this.written(tools[id]);
           return finish({ id, type: 'tool', shelf: this.shelf(shelf), ...text, passages: headed(text.passages) });
         }),
       ),
       ...Object.entries(GLOSSARY_SHELVES).flatMap(([shelf, ids]) =>
-        ids.map((id) => finish({ id, type: 'glossary', shelf: this.shelf(shelf), ...written(glossary[id]) })),
+        ids.map((id) => finish({ id, type: 'glossary', shelf: this.shelf(shelf), ...this.written(glossary[id]) })),
       ),
-      ...Object.entries(guides).map(([id, text]) => finish({ id, type: 'guide', ...written(text) })),
+      ...Object.entries(guides).map(([id, text]) => finish({ id, type: 'guide', ...this.written(text) })),
     ];
   }
 
   writtenCards(): LibraryEntry[] {
     const { cards, labels } = this.pack;
     return (Object.keys(cards) as (keyof typeof cards)[]).map((id) => {
-      const text = written(cards[id]);
+      const text = this.written(cards[id]);
       const limits = SAFETY_LIMITS[id];
       const card = {
         id,
@@ -106,8 +96,8 @@ export class EntryWriter {
 
   tableCards(table: CardTable): TableCard[] {
     const [name, keywords, pattern] = this.pack.tables[table.id];
-    const shelf = { id: table.id, name };
-    const passages = this.pack.tables[table.notesOf ?? table.id].slice(3).map((text) => ({ text }));
+    const shelf = { id: table.id, name, inch: table.region === 'us' };
+    const passages = this.pack.tables[table.notesOf ?? table.id].slice(3).map((text) => this.passage(text));
     return table.rows(this.write).map((row) => {
       const { standard, region } = row.origin ?? table;
       const parts: Parts = {
@@ -126,6 +116,22 @@ export class EntryWriter {
 
   private inOrder(text: string): string {
     return keepInOrder(text, this.locale);
+  }
+
+  private passage(text: string): Passage {
+    return { text: text.replace(AMOUNT_IN_PROSE, (amount) => this.inOrder(amount)) };
+  }
+
+  /** Reads `[title, aliases, ...paragraphs]`. Aliases may be separated by any script's comma. */
+  private written([title, aliases, ...paragraphs]: string[]): Pick<LibraryEntry, 'title' | 'aliases' | 'passages'> {
+    return {
+      title,
+      aliases: aliases
+        .split(/[,،、，]/)
+        .map((alias) => alias.trim())
+        .filter(Boolean),
+      passages: paragraphs.map((text) => this.passage(text)),
+    };
   }
 
   private shelf(id: string): LibraryEntry['shelf'] {

@@ -99,6 +99,7 @@ describe('the bundled library', () => {
     expect(persian.entries.map(({ id }) => id)).toEqual(library.entries.map(({ id }) => id));
     expect(persian.find('metricThread-M8x1_25')!.title).toContain('\u2066M8×1.25\u2069');
     expect(persian.find('inchSocket-1_2')!.title).toContain('\u20661/2″\u2069');
+    expect(persian.find('awgCopper-12-AWG')!.passages[0].text).toContain('\u206630\u200e °C\u2069');
     expect(figuresOf('metricThread-M8x1_25', persian)['Tap drill']).toBe('\u2066۶٫۸\u200e mm\u2069');
   });
 });

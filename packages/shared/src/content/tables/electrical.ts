@@ -65,7 +65,7 @@ function factor(write: FigureWriter, upTo: number, unit: string, value: number):
   return [null, write.plain(value), `≤ ${write.number(upTo)} ${unit}`.trim()];
 }
 
-function breakerRow(write: FigureWriter, kind: string, origin: Origin, ratings: readonly number[]): TableRow {
+function breakerRow(write: FigureWriter, kind: string, ratings: readonly number[], origin?: Origin): TableRow {
   const value = `${ratings.map((amps) => write.number(amps)).join(' · ')} A`;
   return { kind, origin, fields: [['ratings', { value }]] };
 }
@@ -114,12 +114,10 @@ export const ELECTRICAL_TABLES: readonly CardTable[] = [
   {
     id: 'breakers',
     category: 'wire',
-    ...NEC,
+    standard: 'IEC 60898-1, IEC 60947-2',
+    region: 'world',
     related: ['breaker', 'fuse', 'rcd'],
-    rows: (write) => [
-      breakerRow(write, 'IEC', { standard: 'IEC 60898-1, IEC 60947-2', region: 'world' }, IEC_BREAKERS),
-      breakerRow(write, 'NEC', NEC, NEC_BREAKERS),
-    ],
+    rows: (write) => [breakerRow(write, 'IEC', IEC_BREAKERS), breakerRow(write, 'NEC', NEC_BREAKERS, NEC)],
   },
   {
     id: 'conduit',

@@ -1,0 +1,51 @@
+import type { LibraryEntry } from '@jobsite/shared/content';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useLook } from '../../hooks/useLook';
+import { goTo } from '../../stores/router';
+import { GAP, TOOL_GLYPHS } from '../../theme';
+import { RowLink, Txt } from '../base';
+import { toolOfSection } from './section-tool';
+
+interface EntryRowProps {
+  entry: LibraryEntry;
+  /** `mixed` adds an icon, for a list of several sections. `link` has only the icon and the title. */
+  kind?: 'plain' | 'mixed' | 'link';
+}
+
+const FIGURE_WIDTH = 110;
+
+export function EntryRow({ entry, kind = 'plain' }: EntryRowProps): ReactElement {
+  const { textScale } = useLook();
+  const summed = kind !== 'link' && entry.type !== 'guide';
+  // A legal limit is shown only on its card, beside the country that it holds in.
+  const figures = summed && entry.category !== 'safety' ? entry.figures.slice(0, 2) : [];
+
+  return (
+    <RowLink
+      testID={`entry-${entry.id}-btn`}
+      icon={kind === 'plain' && summed ? undefined : TOOL_GLYPHS[toolOfSection(entry)]}
+      title={entry.title}
+      subtitle={summed && figures.length === 0 ? entry.passages[0].text : undefined}
+      onPress={() => goTo({ screen: 'LibraryEntry', params: { id: entry.id } })}
+    >
+      {figures.length > 0 && (
+        <View style={styles.figures}>
+          {figures.map(({ label, value }, index) => (
+            <View key={index} style={[styles.figure, { flexBasis: FIGURE_WIDTH * textScale }]}>
+              <Txt kind="caption" tone="secondary">
+                {label}
+              </Txt>
+              <Txt kind="lead">{value}</Txt>
+            </View>
+          ))}
+        </View>
+      )}
+    </RowLink>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: GAP.md, rowGap: GAP.xs },
+  figure: { flexGrow: 1, flexShrink: 1, justifyContent: 'space-between' },
+});

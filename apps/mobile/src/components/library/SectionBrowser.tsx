@@ -1,0 +1,75 @@
+import { listSection, type LibrarySection } from '@jobsite/shared/content';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useFormat } from '../../hooks/useFormat';
+import { useLibrary } from '../../hooks/useLibrary';
+import { useText } from '../../hooks/useText';
+import { GAP } from '../../theme';
+import { ActionButton, CardList, Choices, ScreenFrame, Vacancy } from '../base';
+import { EntryRow } from './EntryRow';
+import { LibraryWait } from './LibraryWait';
+import { toolOfSection } from './section-tool';
+
+const EVERY_SHELF = 'all';
+
+/** A whole screen: one section's entries, narrowed by a search and by shelf. */
+export function SectionBrowser({ type, category, testID }: LibrarySection & { testID: string }): ReactElement {
+  const t = useText();
+  const format = useFormat();
+  const load = useLibrary();
+  const [shelf, setShelf] = useState(EVERY_SHELF);
+  const { library } = load;
+  const listing = useMemo(
+    () => library && listSection(library, { type, category }, format),
+    [library, type, category, format],
+  );
+  const entries = useMemo(() => {
+    const found = listing?.entries ?? [];
+    return shelf === EVERY_SHELF ? found : found.filter((entry) => entry.shelf?.id === shelf);
+  }, [listing, shelf]);
+
+  const handleShowAll = (): void => {
+    setShelf(EVERY_SHELF);
+  };
+
+  return (
+    <ScreenFrame title={t(`toolName.${toolOfSection({ type, category })}`)} testID={testID} scrolls={false}>
+      {listing && listing.shelves.length > 1 && (
+        <View style={styles.shelves}>
+          <Choices
+            layout="chips"
+            label={t('library.shelves')}
+            testID="shelf"
+            options={[
+              { value: EVERY_SHELF, label: t('common.all') },
+              ...listing.shelves.map(({ id, name }) => ({ value: id, label: name })),
+            ]}
+            value={shelf}
+            onChange={setShelf}
+          />
+        </View>
+      )}
+      {listing ? (
+        <CardList
+          // Starts from the top again when the best match changes.
+          key={`${shelf} ${entries[0]?.id}`}
+          testID="library-list"
+          data={entries}
+          keyExtractor={({ id }) => id}
+          renderItem={(entry) => <EntryRow entry={entry} />}
+          empty={
+            <Vacancy icon="text-search" title={t('library.noMatch')} testID="library-no-match">
+              <ActionButton kind="outline" label={t('library.showAll')} testID="show-all-btn" onPress={handleShowAll} />
+            </Vacancy>
+          }
+        />
+      ) : (
+        <LibraryWait load={load} />
+      )}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  shelves: { paddingTop: GAP.md, paddingBottom: GAP.xs, paddingStart: GAP.lg },
+});

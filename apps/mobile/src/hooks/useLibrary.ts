@@ -1,0 +1,36 @@
+import { loadLibrary, type Library } from '@jobsite/shared/content';
+import type { LanguageCode } from '@jobsite/shared/types';
+import { useEffect } from 'react';
+import { create } from 'zustand';
+import { useFormat, useLanguageCode } from './useFormat';
+
+export interface LibraryLoad {
+  /** Missing while it loads, or if it failed to. */
+  library?: Library;
+  status: 'loading' | 'ready' | 'failed';
+  reload: () => void;
+}
+
+// Kept outside the screens, so that each one after the first has its content in its first frame.
+const useLoaded = create<Partial<Record<string, Library | 'failed'>>>(() => ({}));
+
+/** The library in the active language, or in another one. */
+export function useLibrary(other?: LanguageCode): LibraryLoad {
+  const active = useLanguageCode();
+  const format = useFormat();
+  const language = other ?? active;
+  const locale = language === active ? format.locale : language;
+  const key = `${language} ${locale}`;
+  const loaded = useLoaded((state) => state[key]);
+
+  useEffect(() => {
+    if (loaded) return;
+    void loadLibrary(language, locale)
+      .catch(() => 'failed' as const)
+      .then((result) => useLoaded.setState({ [key]: result }));
+  }, [loaded, key, language, locale]);
+
+  const reload = (): void => useLoaded.setState({ [key]: undefined });
+  if (loaded === 'failed') return { status: 'failed', reload };
+  return { library: loaded, status: loaded ? 'ready' : 'loading', reload };
+}
