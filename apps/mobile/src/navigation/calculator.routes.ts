@@ -1,5 +1,11 @@
 import type { CalculatorRoutes } from '@jobsite/shared/types';
+import CalculatorScreen from '../screens/calculate/CalculatorScreen';
+import ShiftFormScreen from '../screens/calculate/ShiftFormScreen';
+import TimesheetScreen from '../screens/calculate/TimesheetScreen';
 import type { ScreenTable } from './routes.types';
 
-// Fill in as `Name: () => NameScreen`, and drop the Partial.
-export const CALCULATOR_SCREENS: Partial<ScreenTable<keyof CalculatorRoutes>> = {};
+export const CALCULATOR_SCREENS: ScreenTable<keyof CalculatorRoutes> = {
+  Calculator: () => CalculatorScreen,
+  Timesheet: () => TimesheetScreen,
+  ShiftForm: () => ShiftFormScreen,
+};

@@ -1,5 +1,5 @@
-import type { MessageKey } from '../i18n';
-import type { DisplayFormat } from '../types';
+import type { MessageKey, Translate } from '../i18n';
+import type { DisplayFormat, SavedCalculation } from '../types';
 import { showQuantity } from '../units';
 import type { CalculatorDeclaration, CalculatorOutputs } from './declaration';
 
@@ -7,6 +7,7 @@ export interface ShownResult {
   name: string;
   label: MessageKey;
   main: boolean;
+  isCount: boolean;
   /** The figure, then the same in other units. */
   texts: string[];
 }
@@ -22,9 +23,24 @@ export function showResults(
       name,
       label,
       main,
+      isCount: typeof units !== 'function' && units[system][0] === 'count',
       texts:
         typeof units === 'function'
           ? [units(outputs[name], locale)]
           : units[system].map((unit) => showQuantity(outputs[name], unit, locale, digits)),
     }));
+}
+
+/** The main results that were worked out and not typed in. A bare count is named, since it has no unit to explain it. */
+export function summarize(
+  calculator: CalculatorDeclaration,
+  { inputs, outputs }: Pick<SavedCalculation, 'inputs' | 'outputs'>,
+  format: DisplayFormat,
+  t: Translate,
+): string[] {
+  return showResults(calculator, outputs, format)
+    .filter(({ name, main }) => main && !(name in inputs))
+    .map(({ label, isCount, texts: [value] }) =>
+      isCount ? t('calculator.figure', { label: t(label), value }) : value,
+    );
 }

@@ -1,0 +1,85 @@
+import type { FigureField, GivenEntry, PresetGroup } from '@jobsite/shared/calculators';
+import { keepInOrder } from '@jobsite/shared/units';
+import { useState, type ReactElement } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useFormat } from '../../hooks/useFormat';
+import { useText } from '../../hooks/useText';
+import { GAP } from '../../theme';
+import { BottomPanel, Choices, Pill } from '../base';
+
+interface PresetChooserProps {
+  field: FigureField;
+  groups: PresetGroup[];
+  /** The field's value, unless it was typed. */
+  value?: number;
+  onChoose: (entry: GivenEntry) => void;
+}
+
+/** A few presets stand under their field. Tables of wires or pipes open in a sheet. */
+export function PresetChooser({ field, groups, value, onChoose }: PresetChooserProps): ReactElement {
+  const t = useText();
+  const { locale, units } = useFormat();
+  const [open, setOpen] = useState(false);
+  const [chosenGroup, setChosenGroup] = useState<number>();
+  const shownGroup =
+    chosenGroup ??
+    Math.max(
+      0,
+      groups.findIndex(({ presets }) => presets[0].quantity.unit === field.units[units]),
+    );
+  const titles = groups.map(({ name, detail }) => [name && t(name), detail].filter(Boolean).join(' · '));
+
+  const handleChoose = (chosen: number, label: string): void => {
+    setOpen(false);
+    onChoose({ value: chosen, source: titles[shownGroup] && `${titles[shownGroup]} · ${label}` });
+  };
+  const handleOpen = (): void => {
+    Keyboard.dismiss();
+    setOpen(true);
+  };
+
+  const pills = (
+    <View style={styles.presets}>
+      {groups[shownGroup].presets.map(({ label, quantity }, index) => (
+        <Pill
+          key={label}
+          label={keepInOrder(label, locale)}
+          chosen={quantity.value === value}
+          testID={`${field.name}-preset-${index}-btn`}
+          style={styles.preset}
+          onPress={() => handleChoose(quantity.value, keepInOrder(label, locale))}
+        />
+      ))}
+    </View>
+  );
+  if (groups.length === 1) return pills;
+
+  return (
+    <>
+      <Pill
+        icon="format-list-bulleted"
+        label={t('calculator.chooseSize')}
+        testID={`${field.name}-presets-btn`}
+        onPress={handleOpen}
+      />
+      {open && (
+        <BottomPanel title={t('calculator.chooseSize')} testID="presets-panel" onClose={() => setOpen(false)}>
+          <Choices
+            label={t('calculator.material')}
+            testID="preset-group"
+            options={titles.map((label, index) => ({ value: index, label }))}
+            value={shownGroup}
+            onChange={setChosenGroup}
+          />
+          <View style={styles.sizes}>{pills}</View>
+        </BottomPanel>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  presets: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP.sm },
+  preset: { flexGrow: 1 },
+  sizes: { marginTop: GAP.md },
+});

@@ -1,0 +1,89 @@
+import {
+  CALCULATORS,
+  formFrom,
+  initialInputs,
+  viewForm,
+  type CalculatorForm,
+  type FormEntry,
+  type FormView,
+} from '@jobsite/shared/calculators';
+import { putRecord } from '@jobsite/shared/records';
+import { CALCULATIONS, type CalculatorId, type SavedCalculation } from '@jobsite/shared/types';
+import { useState } from 'react';
+import { buzz } from '../device/haptics';
+import { newId } from '../device/ids';
+import { unfinishedForms } from '../stores/calculator-store';
+import { saveChanges } from '../stores/saving';
+import { useFormat } from './useFormat';
+import { useRecord } from './useRecords';
+
+export interface CalculatorStart {
+  /** A saved calculation to show again. */
+  record?: SavedCalculation;
+  /** Entries to lay over the defaults. */
+  filled?: CalculatorForm;
+}
+
+export interface CalculatorState extends FormView {
+  name: string;
+  /** Whether history already holds what is shown. */
+  isSaved: boolean;
+  setName: (name: string) => void;
+  setEntry: (field: string, entry: FormEntry) => void;
+  clear: () => void;
+  save: () => Promise<void>;
+}
+
+export function useCalculator(id: CalculatorId, { record, filled }: CalculatorStart): CalculatorState {
+  const format = useFormat();
+  const blank = (): CalculatorForm => formFrom(initialInputs(CALCULATORS[id], format.units));
+  const [form, setForm] = useState((): CalculatorForm => {
+    if (record) return { ...blank(), ...formFrom(record.inputs, record.practice) };
+    return filled ? { ...blank(), ...filled } : (unfinishedForms().get(id) ?? blank());
+  });
+  const [name, setName] = useState(record?.name ?? '');
+  const [savedId, setSavedId] = useState(record?.id);
+  const lastSaved = useRecord(CALCULATIONS, savedId);
+
+  const view = viewForm(CALCULATORS[id], form, format);
+  const done = view.outcome?.status === 'done' ? view.outcome : undefined;
+  // Saving these same figures again only renames their record.
+  const same = lastSaved && JSON.stringify(lastSaved.inputs) === JSON.stringify(done?.inputs) ? lastSaved : undefined;
+
+  const save = async (): Promise<void> => {
+    if (!done) return;
+    const calculation: SavedCalculation = {
+      id: newId(),
+      calculatorId: id,
+      inputs: done.inputs,
+      outputs: done.outputs,
+      units: format.units,
+      createdAt: new Date().toISOString(),
+      ...(view.practice && { practice: true }),
+      ...same,
+      name: name.trim(),
+    };
+    if (!(await saveChanges(putRecord(CALCULATIONS, calculation)))) return;
+    buzz('success');
+    setSavedId(calculation.id);
+  };
+
+  return {
+    ...view,
+    name,
+    // A record that is still loading has only just been saved or opened.
+    isSaved: lastSaved === undefined || (same !== undefined && (same.name ?? '') === name.trim()),
+    setName,
+    setEntry: (field, entry) => {
+      const changed = { ...form, [field]: entry };
+      unfinishedForms().set(id, changed);
+      setForm(changed);
+    },
+    clear: () => {
+      unfinishedForms().delete(id);
+      setForm(blank());
+      setName('');
+    },
+    save,
+  };
+}

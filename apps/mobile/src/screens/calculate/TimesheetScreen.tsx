@@ -1,0 +1,107 @@
+import { showDate } from '@jobsite/shared/i18n';
+import {
+  currentDay,
+  daysAfter,
+  firstDayOfWeek,
+  groupIntoWeeks,
+  showDuration,
+  type WorkWeek,
+} from '@jobsite/shared/timesheet';
+import { SHIFTS, type WorkedShift } from '@jobsite/shared/types';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton, CardList, FigureRow, Panel, ScreenFrame, Txt, Vacancy } from '../../components/base';
+import { ShiftRow } from '../../components/timesheet/ShiftRow';
+import { phoneWeekStart } from '../../device/week-start';
+import { useFormat } from '../../hooks/useFormat';
+import { useRecords } from '../../hooks/useRecords';
+import { useText } from '../../hooks/useText';
+import { latestFirst } from '../../stores/collection-store';
+import { goTo } from '../../stores/router';
+import { GAP } from '../../theme';
+
+const LATEST_WORKED = latestFirst<WorkedShift>(({ date }) => date);
+
+export default function TimesheetScreen(): ReactElement {
+  const t = useText();
+  const { locale } = useFormat();
+  const collection = useRecords(SHIFTS, LATEST_WORKED);
+  const [weekStart] = useState(phoneWeekStart);
+  const thisWeek = firstDayOfWeek(currentDay(), weekStart);
+  const weeks = useMemo(() => groupIntoWeeks(collection.records, weekStart), [collection.records, weekStart]);
+  // The card at the top already heads this week, unless later weeks come between.
+  const rows = useMemo(
+    () =>
+      weeks.flatMap((week, index): (WorkWeek | WorkedShift)[] =>
+        index === 0 && week.firstDay === thisWeek ? week.shifts : [week, ...week.shifts],
+      ),
+    [weeks, thisWeek],
+  );
+  const minutes = weeks.find(({ firstDay }) => firstDay === thisWeek)?.minutes ?? 0;
+
+  const rangeFrom = (firstDay: string): string =>
+    `${showDate(firstDay, locale)} – ${showDate(daysAfter(firstDay, 6), locale)}`;
+
+  return (
+    <ScreenFrame
+      title={t('toolName.timesheet')}
+      testID="timesheet-screen"
+      scrolls={false}
+      footer={
+        <ActionButton
+          icon="plus"
+          label={t('timesheet.add')}
+          testID="add-shift-btn"
+          onPress={() => goTo({ screen: 'ShiftForm', params: {} })}
+        />
+      }
+    >
+      <CardList
+        testID="shift-list"
+        collection={collection}
+        data={rows}
+        keyExtractor={(row) => ('shifts' in row ? row.firstDay : row.id)}
+        getItemType={(row) => ('shifts' in row ? 'week' : 'shift')}
+        header={
+          collection.status === 'ready' && (
+            <Panel style={styles.total}>
+              <Txt kind="label">{t('timesheet.thisWeek')}</Txt>
+              <Txt kind="title" tone="blue" testID="week-total-text">
+                {showDuration(minutes, locale, t)}
+              </Txt>
+              <Txt kind="caption" tone="secondary" testID="week-range-text">
+                {rangeFrom(thisWeek)}
+              </Txt>
+            </Panel>
+          )
+        }
+        empty={
+          <Vacancy
+            icon="clock-outline"
+            title={t('timesheet.emptyTitle')}
+            text={t('timesheet.emptyBody')}
+            testID="timesheet-empty"
+          />
+        }
+        renderItem={(row) =>
+          'shifts' in row ? (
+            <View style={styles.week}>
+              <FigureRow
+                label={rangeFrom(row.firstDay)}
+                value={showDuration(row.minutes, locale, t)}
+                testID="other-week-total-text"
+              />
+            </View>
+          ) : (
+            <ShiftRow shift={row} />
+          )
+        }
+      />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  total: { gap: 2 },
+  week: { paddingTop: GAP.lg },
+});
