@@ -1,4 +1,4 @@
-import { subtract, turnFromYawPitch, yawPitchOf } from '@jobsite/shared/ar';
+import { cross, normalize, subtract, turnFromYawPitch, UP, yawPitchOf } from '@jobsite/shared/ar';
 import type { Vec3 } from '@jobsite/shared/ports';
 import type { Page } from '@playwright/test';
 import { build } from 'esbuild';
@@ -42,4 +42,13 @@ export async function pointPhone(page: Page, eye: Vec3, target: Vec3) {
     },
     { p: eye, q: turnFromYawPitch(yaw, pitch) },
   );
+}
+
+/** The first surface of the scan on the way from `eye` to `target`, by the emulator's geometry and none of the app's. */
+export async function surfaceTowards(page: Page, eye: Vec3, target: Vec3): Promise<Vec3> {
+  const back = normalize(subtract(eye, target));
+  const right = normalize(cross(UP, back));
+  const ray = [...right, 0, ...cross(back, right), 0, ...back, 0, ...eye, 1];
+  const [first] = await page.evaluate((matrix) => window.phone.device.sem!.computeHitTestResults(matrix), ray);
+  return [first[12], first[13], first[14]];
 }
