@@ -1,5 +1,9 @@
 import type { PlanRoutes } from '@jobsite/shared/types';
+import PlanEditorScreen from '../screens/plans/PlanEditorScreen';
+import PlanListScreen from '../screens/plans/PlanListScreen';
 import type { ScreenTable } from './routes.types';
 
-// Fill in as `Name: () => NameScreen`, and drop the Partial.
-export const PLAN_SCREENS: Partial<ScreenTable<keyof PlanRoutes>> = {};
+export const PLAN_SCREENS: ScreenTable<keyof PlanRoutes> = {
+  Plans: () => PlanListScreen,
+  PlanEditor: () => PlanEditorScreen,
+};

@@ -23,7 +23,7 @@ export interface MarkFigure {
 }
 
 // In screen points at the zoom that the mark was drawn at.
-const LINE_WIDTH = 2.5;
+export const LINE_WIDTH = 2.5;
 const FONT_SIZE = 14;
 const ARROW_HEAD = 14;
 const END_TICK = 7;

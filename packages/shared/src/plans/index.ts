@@ -10,10 +10,12 @@ export * from './layers';
 export * from './page-drawing';
 export * from './plan-editor';
 export * from './plan-records';
+export * from './plan-tools';
 export * from './ports';
 export * from './strokes';
 export * from './touch-tracker';
 export * from './viewport';
+export * from './wording';
 
 export async function loadCropper(pdf: Uint8Array): Promise<PageCropper> {
   return (await import('./pdf-pages')).openCropper(pdf);

@@ -46,9 +46,9 @@ export class PlanEditor {
     private readonly cell: EditorCell,
   ) {}
 
-  /** Why nothing can be drawn now, if so. */
-  drawingRefusal(): EditRefusal | null {
-    return this.refusalFor([this.cell.getState()]);
+  /** Why a mark cannot be changed or, without one, why nothing can be drawn now. */
+  refusal(mark?: PlanMark): EditRefusal | null {
+    return this.refusalFor([mark ?? this.cell.getState()]);
   }
 
   add(sketch: MarkSketch): EditOutcome {

@@ -8,7 +8,9 @@ const finger = (id: number, x: number, y: number) => [{ id, x, y }];
 
 function canvas(draws: boolean) {
   const seen = { view: fittedView(FRAME), strokes: [] as PlanPoint[][], sketching: false, settled: 0 };
-  const tracker = new TouchTracker({
+  const tracker = new TouchTracker();
+  tracker.reportTo({
+    begin: () => undefined,
     draws: () => draws,
     sketch: (points) => (seen.sketching = points !== null),
     stroke: (points) => seen.strokes.push([...points]),

@@ -9,6 +9,7 @@ export interface Finger extends PlanPoint {
 export interface TouchEffects {
   /** Whether one finger draws. Otherwise it pans. */
   draws(): boolean;
+  begin(): void;
   /** The stroke so far, or null once it is abandoned. */
   sketch(points: readonly PlanPoint[] | null): void;
   /** A finished stroke. A tap is a stroke of one point, and is reported even when one finger pans. */
@@ -25,8 +26,12 @@ export class TouchTracker {
   private readonly fingers = new Map<number, PlanPoint>();
   private trail: PlanPoint[] | null = null;
   private dragged = false;
+  private effects?: TouchEffects;
 
-  constructor(private readonly effects: TouchEffects) {}
+  /** May be called again in the middle of a stroke. */
+  reportTo(effects: TouchEffects): void {
+    this.effects = effects;
+  }
 
   down(changed: readonly Finger[]): void {
     for (const { id, x, y } of changed) {
@@ -34,7 +39,8 @@ export class TouchTracker {
       this.dragged = false;
       this.fingers.set(id, { x, y });
     }
-    if (!this.trail) this.effects.sketch(null);
+    if (this.trail) this.effects?.begin();
+    else this.effects?.sketch(null);
   }
 
   move(changed: readonly Finger[]): void {
@@ -46,10 +52,10 @@ export class TouchTracker {
       this.trail.push(c);
       this.dragged ||= spanOf(this.trail[0], c) > TAP_SLOP;
     }
-    if (!this.trail || !this.effects.draws()) {
-      this.effects.move(halfway(a, b), halfway(c, d), spanOf(a, b) > 0 ? spanOf(c, d) / spanOf(a, b) : 1);
+    if (!this.trail || !this.effects?.draws()) {
+      this.effects?.move(halfway(a, b), halfway(c, d), spanOf(a, b) > 0 ? spanOf(c, d) / spanOf(a, b) : 1);
     } else if (this.dragged) {
-      this.effects.sketch(this.trail);
+      this.effects?.sketch(this.trail);
     }
   }
 
@@ -60,9 +66,9 @@ export class TouchTracker {
     if (this.fingers.size > 0) return;
     const { trail } = this;
     this.trail = null;
-    if (trail && !this.dragged) this.effects.stroke([trail[0]]);
-    else if (trail && this.effects.draws()) this.effects.stroke(trail);
-    this.effects.settle();
+    if (trail && !this.dragged) this.effects?.stroke([trail[0]]);
+    else if (trail && this.effects?.draws()) this.effects?.stroke(trail);
+    this.effects?.settle();
   }
 
   /** The system took the touches, as an incoming call does. */
@@ -70,7 +76,7 @@ export class TouchTracker {
     if (this.fingers.size === 0) return;
     this.fingers.clear();
     this.trail = null;
-    this.effects.sketch(null);
-    this.effects.settle();
+    this.effects?.sketch(null);
+    this.effects?.settle();
   }
 }

@@ -1,0 +1,72 @@
+import {
+  inkRuns,
+  LABEL_INK,
+  LABEL_LINE_HEIGHT,
+  LABEL_PAPER,
+  overlaps,
+  type DrawnMark,
+  type InkRun,
+} from '@jobsite/shared/plans';
+import { memo, useMemo, type ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { FACES } from '../../theme';
+import { StageLayer, stageStyles, type Sight } from './StageLayer';
+
+export const ROUND_INK = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
+// Letters smaller than this are a blur, and not worth laying out.
+const SMALLEST_LETTERS = 3;
+
+const Ink = memo(function Ink({ path, color, lineWidth }: Omit<InkRun, 'id'>): ReactElement {
+  return <Path d={path} stroke={color} strokeWidth={lineWidth} {...ROUND_INK} />;
+});
+
+// Not SVG text, which Android draws letter by letter, breaking Arabic and Indic words.
+const Label = memo(function Label({ drawn, zoom }: { drawn: DrawnMark; zoom: number }): ReactElement | null {
+  const { label, color, lineWidth } = drawn;
+  if (!label) return null;
+  const [width, height, fontSize] = [label.width * zoom, label.height * zoom, label.fontSize * zoom];
+  const border = { borderColor: color, borderWidth: (lineWidth * zoom) / 2 };
+  // Wider than the box, so that a line never wraps where the export's does not.
+  const letters = { width: 2 * width, fontSize, lineHeight: fontSize * LABEL_LINE_HEIGHT };
+  return (
+    <View style={[styles.label, border, { start: label.x * zoom, top: label.y * zoom, width, height }]}>
+      {fontSize >= SMALLEST_LETTERS && (
+        <Text testID="plan-label-text" allowFontScaling={false} style={[styles.letters, letters]}>
+          {label.lines.join('\n')}
+        </Text>
+      )}
+    </View>
+  );
+});
+
+/** The marks in sight. The Svg stays about the size of the screen, since Android draws it into a bitmap. */
+export const MarkLayer = memo(function MarkLayer(props: { drawn: DrawnMark[]; sight: Sight }): ReactElement {
+  const { drawn, sight } = props;
+  const { region, zoom } = sight;
+  const runs = useMemo(() => inkRuns(drawn), [drawn]);
+  const shift = { transform: [{ translateX: -region.x * zoom }, { translateY: -region.y * zoom }] };
+
+  return (
+    <StageLayer sight={sight}>
+      <Svg width="100%" height="100%" viewBox={`${region.x} ${region.y} ${region.width} ${region.height}`}>
+        {runs.map(({ id, ...run }) => (
+          <Ink key={id} {...run} />
+        ))}
+      </Svg>
+      <View style={[stageStyles.anchored, styles.labels, shift]}>
+        {drawn
+          .filter(({ label }) => label && overlaps(label, region))
+          .map((each) => (
+            <Label key={each.mark.id} drawn={each} zoom={zoom} />
+          ))}
+      </View>
+    </StageLayer>
+  );
+});
+
+const styles = StyleSheet.create({
+  labels: { width: '100%', height: '100%' },
+  label: { position: 'absolute', alignItems: 'center', justifyContent: 'center', backgroundColor: LABEL_PAPER },
+  letters: { ...FACES.regular, color: LABEL_INK, textAlign: 'center' },
+});

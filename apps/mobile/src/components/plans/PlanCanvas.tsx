@@ -1,0 +1,112 @@
+import { regionInSight, TouchTracker, type DrawnMark, type PlanFrame, type PlanView } from '@jobsite/shared/plans';
+import type { PlanPoint } from '@jobsite/shared/types';
+import { useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedProps, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Svg, { Path } from 'react-native-svg';
+import type { PdfViewer } from '../../device/plans/pdf-viewer.types';
+import type { Nib } from '../../hooks/usePlanTools';
+import { usePlanView } from '../../hooks/usePlanView';
+import { useText } from '../../hooks/useText';
+import { useWheelZoom } from '../../hooks/useWheelZoom';
+import { GAP } from '../../theme';
+import { Directed } from '../base';
+import { EditorKey } from './EditorKey';
+import { MarkLayer, ROUND_INK } from './MarkLayer';
+import { PaperLayers } from './PaperLayers';
+import { stageStyles } from './StageLayer';
+
+interface PlanCanvasProps {
+  viewer: PdfViewer;
+  page: number;
+  frame: PlanFrame;
+  drawn: DrawnMark[];
+  /** Null lets one finger pan. */
+  nib: Nib | null;
+  onTouch(): void;
+  /** The trail is on the canvas. Its sketch stays until the promise resolves, so that a saved mark never blinks. */
+  onStroke(trail: readonly PlanPoint[], view: PlanView): Promise<unknown>;
+}
+
+const SketchPath = Animated.createAnimatedComponent(Path);
+const NO_SKETCH = 'M0 0';
+// A quarter of a canvas is drawn beyond each edge.
+const SPARE = 0.25;
+
+/** One page with its marks. While fingers move, only a transform or the sketch changes, and React does no work. */
+export function PlanCanvas({ viewer, page, frame, drawn, nib, onTouch, onStroke }: PlanCanvasProps): ReactElement {
+  const t = useText();
+  const surface = useRef<View>(null);
+  const { live, settled, steering } = usePlanView(frame);
+  const sketch = useSharedValue(NO_SKETCH);
+  const [tracker] = useState(() => new TouchTracker());
+  const sight = useMemo(() => ({ region: regionInSight(frame, settled, SPARE), zoom: settled.zoom }), [frame, settled]);
+  useWheelZoom(surface, steering);
+
+  useLayoutEffect(() =>
+    tracker.reportTo({
+      draws: () => nib !== null,
+      begin: onTouch,
+      sketch: (trail) => sketch.set(trail && nib ? nib.pathOf(trail) : NO_SKETCH),
+      stroke: (trail) => void onStroke(trail, steering.now()).then(() => sketch.set(NO_SKETCH)),
+      move: steering.move,
+      settle: steering.settle,
+    }),
+  );
+
+  const touches = useMemo(
+    () =>
+      Gesture.Pan()
+        .minDistance(0)
+        .runOnJS(true)
+        .onTouchesDown(({ changedTouches }) => tracker.down(changedTouches))
+        .onTouchesMove(({ changedTouches }) => tracker.move(changedTouches))
+        .onTouchesUp(({ changedTouches }) => tracker.up(changedTouches))
+        .onTouchesCancelled(() => tracker.cancel()),
+    [tracker],
+  );
+  const placed = useAnimatedStyle(() => {
+    const { x, y, zoom } = live.get();
+    return { transform: [{ translateX: x }, { translateY: y }, { scale: zoom }] };
+  });
+  const sketched = useAnimatedProps(() => ({ d: sketch.get() }));
+
+  return (
+    <>
+      <GestureDetector gesture={touches}>
+        <View
+          ref={surface}
+          collapsable={false}
+          role="group"
+          aria-label={t('plans.canvas', { number: drawn.length })}
+          testID="plan-canvas"
+          style={styles.surface}
+        >
+          <Directed direction="ltr" style={styles.untouchable}>
+            <Animated.View style={[stageStyles.anchored, stageStyles.kept, frame.canvas, placed]}>
+              <PaperLayers viewer={viewer} page={page} frame={frame} sight={sight} />
+              <MarkLayer drawn={drawn} sight={sight} />
+            </Animated.View>
+            <View style={[styles.untouchable, stageStyles.kept]}>
+              <Svg width="100%" height="100%">
+                <SketchPath animatedProps={sketched} stroke={nib?.color} strokeWidth={nib?.width} {...ROUND_INK} />
+              </Svg>
+            </View>
+          </Directed>
+        </View>
+      </GestureDetector>
+      <View style={styles.zoomKeys}>
+        <EditorKey icon="minus" label={t('plans.zoomOut')} testID="zoom-out-btn" onPress={() => steering.zoomBy(0.5)} />
+        <EditorKey icon="plus" label={t('plans.zoomIn')} testID="zoom-in-btn" onPress={() => steering.zoomBy(2)} />
+        <EditorKey icon="fit-to-screen" label={t('plans.wholePage')} testID="zoom-fit-btn" onPress={steering.fit} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  surface: { flex: 1, overflow: 'hidden' },
+  untouchable: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  zoomKeys: { position: 'absolute', end: GAP.sm, bottom: GAP.sm, flexDirection: 'row', gap: GAP.xs },
+});

@@ -1,0 +1,26 @@
+import type { Region } from '@jobsite/shared/plans';
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+
+/** A region of the page, and the zoom at which it is drawn sharply. */
+export interface Sight {
+  region: Region;
+  zoom: number;
+}
+
+/** Holds a drawing of its sight at screen size, and lays it on the stage, which is in page units. */
+export function StageLayer({ sight, children }: { sight: Sight; children: ReactNode }): ReactElement {
+  const { region, zoom } = sight;
+  const place = {
+    width: region.width * zoom,
+    height: region.height * zoom,
+    transform: [{ translateX: region.x }, { translateY: region.y }, { scale: 1 / zoom }],
+  };
+  return <View style={[stageStyles.anchored, stageStyles.kept, place]}>{children}</View>;
+}
+
+export const stageStyles = StyleSheet.create({
+  anchored: { position: 'absolute', top: 0, start: 0, transformOrigin: 'top left', pointerEvents: 'none' },
+  /** A browser then keeps the pixels, and moves them without drawing them again. */
+  kept: Platform.select<object>({ web: { willChange: 'transform' }, default: {} }),
+});
