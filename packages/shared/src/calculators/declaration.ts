@@ -50,6 +50,8 @@ export interface ResultDeclaration {
   units: PerSystem<UnitId[]> | ((value: number, locale: string) => string);
   /** Shown large, and in history. */
   main?: true;
+  /** Keeps its label in a summary, where its unit alone would not say what it is. */
+  named?: true;
   digits?: number;
 }
 

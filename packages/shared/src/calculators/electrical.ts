@@ -61,7 +61,7 @@ export const voltageDrop: CalculatorDeclaration = {
   },
   results: [
     result('drop', perSystem(['V']), { main: true }),
-    result('dropShare', perSystem(['percent']), { main: true }),
+    result('dropShare', perSystem(['percent']), { main: true, digits: 4 }),
     result('voltageAtLoad', perSystem(['V']), { digits: 4 }),
   ],
   remarks: ({ dropShare }) => (dropIsTooHigh(dropShare) ? [{ tone: 'warning', text: 'calcNote.overLimit' }] : []),

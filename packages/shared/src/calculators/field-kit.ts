@@ -59,7 +59,7 @@ export function tally(name: FieldName, min: number, max: number, initial: number
 }
 
 export function countResult(name: FieldName): ResultDeclaration {
-  return result(name, perSystem(['count']), { main: true });
+  return result(name, perSystem(['count']), { main: true, named: true });
 }
 
 export const WASTE = figure('waste', perSystem('percent'), { min: 0, max: 0.5 }, { initial: perSystem(10) });

@@ -7,7 +7,7 @@ export interface ShownResult {
   name: string;
   label: MessageKey;
   main: boolean;
-  isCount: boolean;
+  named: boolean;
   /** The figure, then the same in other units. */
   texts: string[];
 }
@@ -19,11 +19,11 @@ export function showResults(
 ): ShownResult[] {
   return results
     .filter(({ name }) => name in outputs)
-    .map(({ name, label, units, main = false, digits }) => ({
+    .map(({ name, label, units, main = false, named = false, digits }) => ({
       name,
       label,
       main,
-      isCount: typeof units !== 'function' && units[system][0] === 'count',
+      named,
       texts:
         typeof units === 'function'
           ? [units(outputs[name], locale)]
@@ -31,7 +31,7 @@ export function showResults(
     }));
 }
 
-/** The main results that were worked out and not typed in. A bare count is named, since it has no unit to explain it. */
+/** The main results that were worked out and not typed in. */
 export function summarize(
   calculator: CalculatorDeclaration,
   { inputs, outputs }: Pick<SavedCalculation, 'inputs' | 'outputs'>,
@@ -40,7 +40,5 @@ export function summarize(
 ): string[] {
   return showResults(calculator, outputs, format)
     .filter(({ name, main }) => main && !(name in inputs))
-    .map(({ label, isCount, texts: [value] }) =>
-      isCount ? t('calculator.figure', { label: t(label), value }) : value,
-    );
+    .map(({ label, named, texts: [value] }) => (named ? t('calculator.figure', { label: t(label), value }) : value));
 }

@@ -86,7 +86,7 @@ export const wireSize: CalculatorDeclaration = {
   },
   results: [
     result('size', showWireSize, { main: true }),
-    result('breaker', perSystem(['A']), { main: true }),
+    result('breaker', perSystem(['A']), { main: true, named: true }),
     result('dropShare', perSystem(['percent'])),
     result('capacity', perSystem(['A'])),
     result('sizeForHeat', showWireSize),

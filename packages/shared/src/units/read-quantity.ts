@@ -106,7 +106,7 @@ function candidatesOf(text: string, fieldUnit: UnitId, locale: string): Candidat
   }
   if (!first.unit)
     return first.digits && later.length === 1 ? unmarkedPair(first.digits, later[0], unit) : ['unreadable'];
-  if (!first.amounts.every(Number.isInteger) || !['length', 'time'].includes(dimension)) return ['unreadable'];
+  if (!Number.isInteger(first.amounts[0]) || !['length', 'time'].includes(dimension)) return ['unreadable'];
   return addSmaller(quantity(first.amounts[0], unit), unit, later);
 }
 

@@ -1,6 +1,18 @@
 import { describe, expect, it } from 'vitest';
 import type { DisplayFormat } from '../types';
-import { INCH, showAngle, showAreaPlusMinus, showLength, showNumber, showPlusMinus, showQuantity, showSlope } from '.';
+import {
+  echoReading,
+  INCH,
+  toSi,
+  type UnitId,
+  showAngle,
+  showAreaPlusMinus,
+  showLength,
+  showNumber,
+  showPlusMinus,
+  showQuantity,
+  showSlope,
+} from '.';
 
 const METRIC: DisplayFormat = { locale: 'en', units: 'metric' };
 const IMPERIAL: DisplayFormat = { locale: 'en', units: 'imperial' };
@@ -43,5 +55,18 @@ describe('showing quantities', () => {
     expect(showSlope(45, 'en')).toEqual({ percent: '100.0%', ratio: '1:1', pitch: '12:12' });
     expect(showSlope(0, 'en').ratio).toBe('–');
     expect(showSlope(90, 'en').percent).toBe('–');
+  });
+});
+
+describe('the echo of a reading', () => {
+  it.each<[number, UnitId, UnitId, string]>([
+    [4, 'm', 'm', '= 4 m'],
+    [4, 'in', 'mm', '= 4 in (101.6 mm)'],
+    [5.6, 'ft', 'ft', '= 5.6 ft (5′ 7 3/16″)'],
+    [5.5, 'ft', 'ft', '= 5′ 6″'],
+    [63.5, 'in', 'ft', '= 63 1/2″ (5′ 3 1/2″)'],
+    [3.5, 'in', 'ft', '= 3 1/2″'],
+  ])('of %d %s in a field of %s', (amount, unit, fieldUnit, echo) => {
+    expect(echoReading({ value: toSi(amount, unit), unit }, fieldUnit, 'en')).toBe(echo);
   });
 });

@@ -1,5 +1,6 @@
 import { CALCULATORS } from '@jobsite/shared/calculators';
 import { MEASUREMENTS, UNIT_SYSTEMS, type CalculatorId } from '@jobsite/shared/types';
+import { keepInOrder } from '@jobsite/shared/units';
 import type { ReactElement } from 'react';
 import { useCalculator, type CalculatorStart } from '../../hooks/useCalculator';
 import { useFormat } from '../../hooks/useFormat';
@@ -19,7 +20,7 @@ const LONGEST_NAME = 120;
 /** Draws any calculator from its declaration. */
 export function CalculatorSheet({ id, start }: { id: CalculatorId; start: CalculatorStart }): ReactElement {
   const t = useText();
-  const { units } = useFormat();
+  const { locale, units } = useFormat();
   const { fields, outcome, practice, name, isSaved, setName, setEntry, clear, save } = useCalculator(id, start);
   const { records: measurements } = useRecords(MEASUREMENTS, LATEST_MEASURED);
   const calculator = CALCULATORS[id];
@@ -64,7 +65,10 @@ export function CalculatorSheet({ id, start }: { id: CalculatorId; start: Calcul
             key={view.field.name}
             label={t(view.field.label)}
             testID={view.field.name}
-            options={view.field.options.map(({ value, label }) => ({ value, label: label ? t(label) : value }))}
+            options={view.field.options.map(({ value, label }) => ({
+              value,
+              label: label ? t(label) : keepInOrder(value, locale),
+            }))}
             value={view.chosen}
             onChange={(chosen) => setEntry(view.field.name, chosen)}
           />

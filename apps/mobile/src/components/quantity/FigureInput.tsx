@@ -1,3 +1,4 @@
+import { leftToRight } from '@jobsite/shared/i18n';
 import { useId, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type TextInput } from 'react-native';
 import { create } from 'zustand';
@@ -62,7 +63,6 @@ export function FigureInput({ text, onChangeText, keys, children, onFocus, ...re
         }}
         {...rest}
       />
-      {children}
       {keys && ownsKeys && (
         <View style={styles.keys}>
           {keys.map((key) => {
@@ -70,7 +70,7 @@ export function FigureInput({ text, onChangeText, keys, children, onFocus, ...re
             return (
               <Pill
                 key={key}
-                label={'shown' in face ? face.shown : ''}
+                label={'shown' in face ? leftToRight(face.shown) : ''}
                 icon={'icon' in face ? face.icon : undefined}
                 aria-label={t(`typedKey.${key}`)}
                 testID={`key-${key}-btn`}
@@ -90,6 +90,7 @@ export function FigureInput({ text, onChangeText, keys, children, onFocus, ...re
           />
         </View>
       )}
+      {children}
     </View>
   );
 }
