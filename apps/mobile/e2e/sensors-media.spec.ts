@@ -64,7 +64,10 @@ test.describe('with permission', { tag: '@sensors' }, () => {
     await expect(page.getByText('Estimate, not a certified meter')).toBeVisible();
     await expect(shown(page, 'save-reading-btn')).toBeDisabled();
     await startMeter(page);
+    await shown(page, 'calibrate-btn').click();
     for (let taps = 0; taps < 3; taps++) await shown(page, 'offset-raise-btn').click();
+    await shown(page, 'offset-done-btn').click();
+    await expect(shown(page, 'hint-text')).toContainText('+3');
     await expect(shown(page, 'reading-text')).toContainText('84');
 
     await shown(page, 'noise-run-btn').click();

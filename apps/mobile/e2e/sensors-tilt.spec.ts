@@ -83,7 +83,7 @@ test.describe('angle tools', { tag: '@sensors' }, () => {
     await expect(shown(page, 'zeroed-text')).toHaveCount(0);
   });
 
-  test('a held reading survives a full disk and is then saved', async ({ page }) => {
+  test('a held reading survives a full disk and then joins the saved measurements', async ({ page }) => {
     const pose = await openPosed(page, 'Level', 3, -4);
     await expect(reading(page)).toHaveText('5.0°');
     await shown(page, 'hold-btn').click();
@@ -106,6 +106,9 @@ test.describe('angle tools', { tag: '@sensors' }, () => {
     await expect(reading(page)).toHaveText('5.0°');
     await shown(page, 'hold-btn').click();
     await expect(reading(page)).toHaveText('20.0°');
+
+    await openApp(page, { screen: 'Measurements' });
+    await expect(page.getByRole('button', { name: /Kitchen worktop/ })).toContainText('5.0°');
   });
 
   test('the plumb line hangs towards the lean, and asks to be stood up', async ({ page }) => {
@@ -158,7 +161,11 @@ test.describe('angle tools', { tag: '@sensors' }, () => {
     await expect(reading(page)).toHaveText('10.0°');
   });
 
-  test('the sensor is let go when the screen is left', async ({ page }) => {
+  test('the sensor and the wake lock are let go when the screen is left', async ({ page }) => {
+    await page.addInitScript(() => {
+      const mark = (awake: boolean) => document.body.setAttribute('data-awake', String(awake));
+      navigator.wakeLock.request = async () => (mark(true), { release: async () => mark(false) } as WakeLockSentinel);
+    });
     await openPosed(page, 'Level', 1, 0);
     await expect(reading(page)).toHaveText('1.0°');
     const session = await page.context().newCDPSession(page);
@@ -168,7 +175,9 @@ test.describe('angle tools', { tag: '@sensors' }, () => {
       return found.listeners.filter(({ type }) => type === 'deviceorientation').length;
     };
     expect(await listeners()).toBe(1);
+    await expect(page.locator('body')).toHaveAttribute('data-awake', 'true');
     await shown(page, 'back-btn').click();
     await expect.poll(listeners).toBe(0);
+    await expect(page.locator('body')).toHaveAttribute('data-awake', 'false');
   });
 });

@@ -75,11 +75,21 @@ it.each(['denied', 'unsupported'] as const)('says when the microphone is %s, and
 it('calls a muted microphone silent instead of reading 30 dB', async () => {
   const { meter, microphone } = meterOn();
   await meter.start();
-  await vi.advanceTimersByTimeAsync(SILENCE_LIMIT_MS - 1);
-  microphone.play(tone(-Infinity, 2));
-  await vi.advanceTimersByTimeAsync(1);
+  for (let second = 0; second < 5; second++) {
+    microphone.play(tone(-Infinity, 1));
+    await vi.advanceTimersByTimeAsync(1000);
+  }
   expect(meter.getState()).toMatchObject({ phase: 'stopped', problem: 'silent', levels: null });
   expect(microphone.open).toBe(false);
+});
+
+it('stops when the sound stops coming, and keeps the run so far', async () => {
+  const { meter, microphone } = meterOn();
+  await meter.start();
+  microphone.play(tone(70, 1));
+  await vi.advanceTimersByTimeAsync(SILENCE_LIMIT_MS);
+  expect(meter.getState()).toMatchObject({ phase: 'stopped', problem: 'silent' });
+  expect(meter.taken()?.value).toBeCloseTo(70, 1);
 });
 
 it('counts every quick tap on the offset, keeps it and adds it to what is saved', async () => {

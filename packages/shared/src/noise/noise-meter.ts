@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import type { MicLevel, Unsubscribe } from '../ports';
+import { createTurns, type MicLevel, type Unsubscribe } from '../ports';
 import type { RecordStore } from '../records';
 import { createWatchdog, Instrument, phoneValue, type PhoneValue, type TakenReading } from '../sensing';
 import type { SensorProblem } from '../types';
@@ -7,6 +7,8 @@ import { shownLevel, type SoundLevels } from './levels';
 import { SoundGauge } from './sound-gauge';
 
 export const OFFSET_LIMIT_DB = 30;
+// Opening a microphone can take a slow phone seconds.
+const FIRST_SOUND_WITHIN_MS = 5000;
 const offsetSchema = v.pipe(v.number(), v.minValue(-OFFSET_LIMIT_DB), v.maxValue(OFFSET_LIMIT_DB));
 
 export interface NoiseState {
@@ -20,7 +22,8 @@ export interface NoiseState {
 export class NoiseMeter extends Instrument<NoiseState> {
   private readonly keptOffset: PhoneValue<number>;
   private readonly watchdog = createWatchdog(() => this.stop('silent'));
-  private offsetWork: Promise<unknown>;
+  private readonly inTurn = createTurns();
+  private readonly offsetLoaded: Promise<void>;
   private unlisten: Unsubscribe | undefined;
   private attempt = 0;
   private inFront = true;
@@ -32,7 +35,7 @@ export class NoiseMeter extends Instrument<NoiseState> {
   ) {
     super({ phase: 'stopped', levels: null, offsetDb: 0, problem: null });
     this.keptOffset = phoneValue(store, 'noise.offset', offsetSchema);
-    this.offsetWork = this.keptOffset.read().then((offsetDb) => this.update({ offsetDb: offsetDb ?? 0 }));
+    this.offsetLoaded = this.inTurn(async () => this.update({ offsetDb: (await this.keptOffset.read()) ?? 0 }));
   }
 
   /** Begins a new run. The last run's figures stay until the microphone opens. */
@@ -40,7 +43,7 @@ export class NoiseMeter extends Instrument<NoiseState> {
     if (this.state.phase !== 'stopped') return;
     const attempt = ++this.attempt;
     this.update({ phase: 'asking', problem: null });
-    const [problem] = await Promise.all([this.microphone.ask().catch(() => 'silent' as const), this.offsetWork]);
+    const [problem] = await Promise.all([this.microphone.ask().catch(() => 'silent' as const), this.offsetLoaded]);
     if (attempt !== this.attempt) return;
     if (problem) return this.stop(problem);
     this.allowed = true;
@@ -65,13 +68,11 @@ export class NoiseMeter extends Instrument<NoiseState> {
 
   /** Rejects, and changes nothing, if the offset cannot be kept. */
   shiftOffset(byDb: number): Promise<void> {
-    const shifted = this.offsetWork.then(async () => {
+    return this.inTurn(async () => {
       const offsetDb = Math.min(OFFSET_LIMIT_DB, Math.max(-OFFSET_LIMIT_DB, this.state.offsetDb + byDb));
       await this.keptOffset.write(offsetDb);
       this.update({ offsetDb });
     });
-    this.offsetWork = shifted.catch(() => undefined);
-    return shifted;
   }
 
   /** What is on screen, ready to save. */
@@ -85,7 +86,7 @@ export class NoiseMeter extends Instrument<NoiseState> {
   private listen(): void {
     const gauge = new SoundGauge(this.microphone.fullScaleDb);
     this.update({ phase: 'listening', levels: null });
-    this.watchdog.feed();
+    this.watchdog.feed(FIRST_SOUND_WITHIN_MS);
     this.unlisten = this.microphone.listen(
       (block) => {
         if (gauge.add(block)) this.watchdog.feed();

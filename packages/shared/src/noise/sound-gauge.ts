@@ -18,7 +18,7 @@ export class SoundGauge {
 
   private filter: AWeighting | undefined;
   private window = { length: 0, energy: 0, peak: 0 };
-  private warmUpLeft = WARM_UP_WINDOWS;
+  private windowsSinceSound = 0;
   private run = { windows: 0, power: 0 };
 
   constructor(private readonly fullScaleDb: number) {}
@@ -44,7 +44,9 @@ export class SoundGauge {
   private closeWindow(): void {
     const { length, energy, peak } = this.window;
     this.window = { length: 0, energy: 0, peak: 0 };
-    if (!(peak > 0 && energy > 0 && Number.isFinite(energy)) || this.warmUpLeft-- > 0) return;
+    const heard = peak > 0 && energy > 0 && Number.isFinite(energy);
+    if (heard || this.windowsSinceSound > 0) this.windowsSinceSound += 1;
+    if (!heard || this.windowsSinceSound <= WARM_UP_WINDOWS) return;
 
     this.run = { windows: this.run.windows + 1, power: this.run.power + energy / length };
     const live: SoundLevel = { db: this.decibels(energy / length), atLeast: peak >= CLIPPED_POWER };

@@ -2,7 +2,7 @@ export const SILENCE_LIMIT_MS = 2000;
 
 export interface Watchdog {
   /** Starts the wait afresh. */
-  feed(): void;
+  feed(milliseconds?: number): void;
   stop(): void;
 }
 
@@ -10,9 +10,9 @@ export interface Watchdog {
 export function createWatchdog(onSilence: () => void): Watchdog {
   let timer: ReturnType<typeof setTimeout> | undefined;
   return {
-    feed() {
+    feed(milliseconds = SILENCE_LIMIT_MS) {
       clearTimeout(timer);
-      timer = setTimeout(onSilence, SILENCE_LIMIT_MS);
+      timer = setTimeout(onSilence, milliseconds);
     },
     stop: () => clearTimeout(timer),
   };

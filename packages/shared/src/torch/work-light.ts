@@ -1,4 +1,4 @@
-import type { Torch, Unsubscribe } from '../ports';
+import { createTurns, type Torch, type Unsubscribe } from '../ports';
 import { Instrument } from '../sensing';
 import type { SensorProblem } from '../types';
 
@@ -18,7 +18,7 @@ const MOST_STEPS = 4;
 export class WorkLight extends Instrument<WorkLightState> {
   private strengths = 0;
   private unwatch: Unsubscribe | undefined;
-  private queue: Promise<void> = Promise.resolve();
+  private readonly inTurn = createTurns();
 
   constructor(private readonly torch: Torch) {
     super({ steps: null, step: 1, lit: false, problem: null });
@@ -56,9 +56,5 @@ export class WorkLight extends Instrument<WorkLightState> {
     const problem = await this.torch.shine(Math.round((step / steps) * this.strengths)).catch(() => 'silent' as const);
     if (problem) this.update({ problem, ...(problem === 'unsupported' && { steps: 0 }) });
     else this.update({ problem, lit: step > 0, step: step || this.state.step });
-  }
-
-  private inTurn(work: () => Promise<void>): Promise<void> {
-    return (this.queue = this.queue.then(work));
   }
 }

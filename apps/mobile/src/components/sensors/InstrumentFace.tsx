@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { View, type LayoutChangeEvent } from 'react-native';
+import { View } from 'react-native';
 import { lookStyles } from '../../hooks/useLook';
 import { GAP } from '../../theme';
 import { Directed, Txt } from '../base';
@@ -17,6 +17,8 @@ interface InstrumentFaceProps {
   status?: ReactNode;
   /** Draws the dial on a square of this size. */
   dial: (size: number) => ReactNode;
+  /** The drawing fills only the middle half of the square's height, so the square may be larger than the room. */
+  slim?: boolean;
   figures: readonly SideFigure[];
   /** Clockwise, to stay upright for someone who has turned the phone. */
   quarterTurns?: number;
@@ -29,21 +31,19 @@ const LEAST_DIAL = 170;
 
 /** A huge reading, its dial and the lesser figures. It takes the room that the screen has left. */
 export function InstrumentFace(props: InstrumentFaceProps): ReactElement {
-  const { reading, unit, status, dial, figures, quarterTurns = 0 } = props;
+  const { reading, unit, status, dial, slim, figures, quarterTurns = 0 } = props;
   const styles = useStyles();
   const [room, setRoom] = useState({ width: 0, height: 0 });
-  const [dialSize, setDialSize] = useState(0);
+  const [dialRoom, setDialRoom] = useState(room);
   const [width, height] = quarterTurns % 2 === 0 ? [room.width, room.height] : [room.height, room.width];
-
-  const handleDialRoom = ({ nativeEvent: { layout } }: LayoutChangeEvent): void =>
-    setDialSize(Math.floor(Math.min(layout.width, layout.height)));
+  // Even, so that the middle falls between two pixels.
+  const dialSize = 2 * Math.floor(Math.min(dialRoom.width, dialRoom.height * (slim ? 1.9 : 1)) / 2);
 
   return (
     <View style={styles.card}>
       <View style={styles.stage} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
         <Directed
           direction="ltr"
-          testID="instrument-face"
           style={[styles.face, { width, height, transform: [{ rotate: `${quarterTurns * 90}deg` }] }]}
         >
           <View style={styles.readingRow}>
@@ -55,7 +55,7 @@ export function InstrumentFace(props: InstrumentFaceProps): ReactElement {
           <View aria-live="polite" style={styles.status}>
             {status}
           </View>
-          <View aria-hidden style={styles.dialRoom} onLayout={handleDialRoom}>
+          <View aria-hidden style={styles.dialRoom} onLayout={({ nativeEvent }) => setDialRoom(nativeEvent.layout)}>
             <View style={[styles.dial, { width: dialSize, height: dialSize }]}>{dialSize > 0 && dial(dialSize)}</View>
           </View>
         </Directed>
@@ -90,8 +90,8 @@ const useStyles = lookStyles(({ card, colors, line, textScale }) => ({
   readingRow: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'center', gap: GAP.sm },
   reading: { fontSize: READING_SIZE, lineHeight: READING_HEIGHT, writingDirection: 'ltr' },
   status: { flexDirection: 'row', justifyContent: 'center', minHeight: STATUS_HEIGHT * textScale },
-  dialRoom: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  dial: { position: 'absolute' },
+  dialRoom: { flex: 1, marginTop: GAP.xs, alignItems: 'center', justifyContent: 'center' },
+  dial: { position: 'absolute', pointerEvents: 'none' },
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -23,7 +23,9 @@ const sweepLeft = ({ x }: TiltReading): number => Math.min(0, x);
 function Wedge({ meter, size, side }: ProtractorDialProps & { side: 'left' | 'right' }): ReactElement {
   const right = side === 'right';
   const sweep = useNeedle(meter, right ? sweepRight : sweepLeft);
-  const halfDisc = `M0 ${-WEDGE_RADIUS}A${WEDGE_RADIUS} ${WEDGE_RADIUS} 0 0 ${right ? 0 : 1} 0 ${WEDGE_RADIUS}Z`;
+  // Drawn a hair short of the middle, so that none of it shows at 0°.
+  const edge = right ? -0.5 : 0.5;
+  const halfDisc = `M${edge} ${-WEDGE_RADIUS}A${WEDGE_RADIUS} ${WEDGE_RADIUS} 0 0 ${right ? 0 : 1} ${edge} ${WEDGE_RADIUS}Z`;
   return (
     <View style={[styles.half, { start: right ? size / 2 : 0, width: size / 2, height: size }]}>
       <View style={{ width: size, height: size, marginStart: right ? -size / 2 : 0 }}>

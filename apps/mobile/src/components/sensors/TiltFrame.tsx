@@ -24,11 +24,12 @@ interface TiltFrameProps {
   /** The word for a reading that has come true, while it has. */
   verdict?: MessageKey;
   dial: (size: number) => ReactNode;
+  slim?: boolean;
   figures: readonly SideFigure[];
 }
 
 /** What the level, plumb line, protractor and slope screens share. */
-export function TiltFrame({ meter, state, hint, warns, verdict, dial, figures }: TiltFrameProps): ReactElement {
+export function TiltFrame({ meter, state, hint, warns, verdict, dial, slim, figures }: TiltFrameProps): ReactElement {
   const { reading, problem, held, zeroed, calibrating } = state;
   const t = useText();
   const { locale } = useFormat();
@@ -100,6 +101,7 @@ export function TiltFrame({ meter, state, hint, warns, verdict, dial, figures }:
             reading={reading ? showAngle(reading.angle, locale) : '–'}
             status={status}
             dial={(size) => reading && dial(size)}
+            slim={slim}
             figures={figures}
             quarterTurns={reading ? QUARTER_TURNS[reading.stance] : 0}
           />

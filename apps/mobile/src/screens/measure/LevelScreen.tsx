@@ -21,6 +21,7 @@ export default function LevelScreen(): ReactElement {
       hint="tilt.levelHint"
       verdict={centred ? 'tilt.isLevel' : undefined}
       dial={(size) => <Vial meter={meter} size={size} centred={centred} />}
+      slim={!flat}
       figures={
         flat
           ? [

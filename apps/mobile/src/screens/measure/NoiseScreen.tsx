@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { Callout, DockKey, PermissionHelp, ScreenFrame, StatusTag, ToolDock, Txt } from '../../components/base';
 import { InstrumentFace } from '../../components/sensors/InstrumentFace';
 import { NoiseDial } from '../../components/sensors/NoiseDial';
-import { NoiseOffset } from '../../components/sensors/NoiseOffset';
+import { NoiseOffsetKey, showOffset } from '../../components/sensors/NoiseOffsetKey';
 import { SaveReadingKey } from '../../components/sensors/SaveReadingKey';
 import { useFormat } from '../../hooks/useFormat';
 import { useNoiseMeter } from '../../hooks/useNoiseMeter';
@@ -23,9 +23,11 @@ export default function NoiseScreen(): ReactElement {
   const live = phase === 'listening' ? shown('live') : undefined;
   const write = (level: SoundLevel | undefined): string =>
     level ? leftToRight(`${level.atLeast ? '≥' : ''}${showNumber(level.db, locale)}`) : '–';
+  const withUnit = (level: SoundLevel | undefined): string => leftToRight(`${write(level)} ${UNIT}`);
 
   const dock = (
     <ToolDock>
+      <NoiseOffsetKey meter={meter} offsetDb={offsetDb} level={withUnit(live)} />
       <DockKey
         icon={stopped ? 'microphone' : 'stop'}
         label={t(stopped ? 'noise.start' : 'noise.stop')}
@@ -35,7 +37,7 @@ export default function NoiseScreen(): ReactElement {
       />
       <SaveReadingKey
         meter={meter}
-        show={({ value, atLeast = false }) => leftToRight(`${write({ db: value, atLeast })} ${UNIT}`)}
+        show={({ value, atLeast = false }) => withUnit({ db: value, atLeast })}
         disabled={!levels}
       />
     </ToolDock>
@@ -72,7 +74,9 @@ export default function NoiseScreen(): ReactElement {
             }))}
           />
           {shown('max')?.atLeast && <Callout accent="amber" text={t('noise.clipped')} testID="noise-clipped" />}
-          <NoiseOffset meter={meter} offsetDb={offsetDb} />
+          <Txt kind="caption" tone="secondary" centered testID="hint-text">
+            {offsetDb === 0 ? t('noise.uncalibrated') : t('noise.offset', { offset: showOffset(offsetDb, locale) })}
+          </Txt>
         </>
       )}
     </ScreenFrame>
