@@ -76,6 +76,9 @@ test('feet, inches and fractions are typed with the number pad and its extra key
   }
   await expect(shown(page, 'wallLength-hint-text')).toHaveText('= 14′ 6 1/2″');
   await expect(shown(page, 'result-studs-text')).toHaveText('14');
+  await shown(page, 'key-letters-btn').click();
+  await expect(shown(page, 'wallLength-input')).toHaveAttribute('inputmode', 'text');
+  await expect(shown(page, 'wallLength-input')).toBeFocused();
 });
 
 test('a wire from the list gives a drop that is flagged over 3%', async ({ page }) => {

@@ -10,7 +10,7 @@ export interface Conductor {
   resistance: Quantity;
 }
 
-export const DROP_LIMIT = 0.03;
+const DROP_LIMIT = 0.03;
 export const SQUARE_MM = 1e-6;
 const PVC_OPERATING_C = 70;
 

@@ -50,7 +50,7 @@ export function CalculationHistory({ id }: { id: CalculatorId }): ReactElement {
           />
         }
       >
-        {record.practice && <StatusTag accent="amber" text={t('calculator.practiceTag')} />}
+        {record.practice && <StatusTag accent="amber" icon="school" text={t('measurement.practice')} />}
       </RowLink>
     );
   };

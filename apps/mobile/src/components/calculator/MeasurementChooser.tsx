@@ -1,10 +1,8 @@
-import { showDate } from '@jobsite/shared/i18n';
 import type { SavedMeasurement } from '@jobsite/shared/types';
-import { showArea, showLength } from '@jobsite/shared/units';
 import type { ReactElement } from 'react';
-import { useFormat } from '../../hooks/useFormat';
 import { useText } from '../../hooks/useText';
-import { BottomPanel, CardList, RowLink, StatusTag, Txt } from '../base';
+import { BottomPanel, CardList } from '../base';
+import { MeasurementRow } from '../measurements/MeasurementRow';
 
 interface MeasurementChooserProps {
   measurements: readonly SavedMeasurement[];
@@ -14,7 +12,6 @@ interface MeasurementChooserProps {
 
 export function MeasurementChooser({ measurements, onChoose, onClose }: MeasurementChooserProps): ReactElement {
   const t = useText();
-  const format = useFormat();
   return (
     <BottomPanel
       title={t('calculator.useMeasurement')}
@@ -26,16 +23,11 @@ export function MeasurementChooser({ measurements, onChoose, onClose }: Measurem
         data={measurements}
         keyExtractor={({ id }) => id}
         renderItem={(measurement) => (
-          <RowLink
-            icon="tape-measure"
-            title={measurement.name || t(`toolName.${measurement.tool}`)}
-            subtitle={showDate(measurement.createdAt, format.locale, 'moment')}
+          <MeasurementRow
+            measurement={measurement}
             testID={`use-${measurement.id}-btn`}
             onPress={() => onChoose(measurement)}
-          >
-            <Txt kind="lead">{(measurement.unit === 'm2' ? showArea : showLength)(measurement.value, format)}</Txt>
-            {measurement.practice && <StatusTag accent="amber" text={t('calculator.practiceTag')} />}
-          </RowLink>
+          />
         )}
       />
     </BottomPanel>

@@ -1,5 +1,5 @@
 import { leftToRight } from '@jobsite/shared/i18n';
-import { useId, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useId, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type TextInput } from 'react-native';
 import { create } from 'zustand';
 import { useText } from '../../hooks/useText';
@@ -34,7 +34,12 @@ export function FigureInput({ text, onChangeText, keys, children, onFocus, ...re
   const id = useId();
   const input = useRef<TextInput>(null);
   const ownsKeys = useKeysOwner((owner) => owner.id === id);
-  const [letters, setLetters] = useState(false);
+  const [letters, setLetters] = useState<boolean>();
+
+  // iOS changes its keyboard only when the field takes the focus again.
+  useEffect(() => {
+    if (letters !== undefined) input.current?.focus();
+  }, [letters]);
 
   const handleKey = (key: ExtraKey): void => {
     if (key === 'minus') onChangeText(/^[-−]/.test(text) ? text.slice(1) : KEYS.minus.typed + text);
@@ -42,8 +47,8 @@ export function FigureInput({ text, onChangeText, keys, children, onFocus, ...re
     input.current?.focus();
   };
   const handleLetters = (): void => {
+    input.current?.blur();
     setLetters(!letters);
-    input.current?.focus();
   };
 
   return (

@@ -1,0 +1,43 @@
+import { expect, it } from 'vitest';
+import type { SavedCalculation, WorkedShift } from '../../types';
+import { CALCULATION_SOURCES } from './calculations';
+
+const [calculations, shifts] = CALCULATION_SOURCES;
+const SAVED_AT = '2027-01-05T09:00:00.000Z';
+
+it('offers a calculation by its name, calculator and results', () => {
+  const outputs = { volume: 1.2, volumeWithWaste: 1.32, bags: 132 };
+  const record: SavedCalculation = {
+    id: 'a',
+    calculatorId: 'slab',
+    name: 'Patio',
+    inputs: {},
+    outputs,
+    units: 'imperial',
+    createdAt: SAVED_AT,
+  };
+  expect(calculations.describe(record)).toMatchObject({
+    title: 'Patio',
+    body: '42.4 ft³ · 132',
+    label: 'toolName.slab',
+    destination: { screen: 'Calculator', params: { id: 'slab', recordId: 'a' } },
+  });
+});
+
+it('offers a time entry by its job and note', () => {
+  const record: WorkedShift = {
+    id: 'b',
+    date: '2027-01-05',
+    start: '07:00',
+    end: '15:00',
+    breakMin: 0,
+    job: 'Mill Road',
+    note: 'Rain',
+    updatedAt: SAVED_AT,
+  };
+  expect(shifts.describe(record)).toMatchObject({
+    title: 'Mill Road',
+    body: 'Rain',
+    destination: { screen: 'ShiftForm', params: { id: 'b' } },
+  });
+});
