@@ -14,9 +14,9 @@ import {
 import { readKinds } from './plan-export';
 import { readArchive } from './read-archive';
 
-/** A picked file, not read until its size is known to be within the limit. */
+/** A picked file, which is not read if its size is known to be past the limit. */
 export interface ArchiveSource {
-  size: number;
+  size: number | undefined;
   read(): Promise<Uint8Array>;
 }
 
@@ -70,7 +70,7 @@ export async function importArchive(
   showProgress: ShowProgress = () => undefined,
   limits: ArchiveLimits = ARCHIVE_LIMITS,
 ): Promise<ImportOutcome> {
-  if (source.size > limits.archiveBytes) throw new ArchiveRefusal('tooLarge');
+  if ((source.size ?? 0) > limits.archiveBytes) throw new ArchiveRefusal('tooLarge');
   const archive = await readArchive(await source.read(), limits, (share) => showProgress(share / 2));
   const local = await readKinds(storage.records, OWNED_KINDS);
   const owned = archive.entries.filter(({ kind }) => OWNED_KINDS.includes(kind));

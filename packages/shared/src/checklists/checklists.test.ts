@@ -64,6 +64,10 @@ describe('a run', () => {
     expect(tallyRun(withAnswer(one, 'b', { result: 'na' }))).toMatchObject({ canComplete: true, answered: 2 });
   });
 
+  it('needs one answer even if no check is required', () => {
+    expect(tallyRun(startRun({ ...TEMPLATE, items: TEMPLATE.items.slice(2) }, 'run')).canComplete).toBe(false);
+  });
+
   it('has issues if even an optional check fails', () => {
     expect(tallyRun(withAnswer(startRun(TEMPLATE, 'run'), 'c', { result: 'fail' })).verdict).toBe('issuesFound');
   });

@@ -49,12 +49,14 @@ export function tallyRun(run: CheckRun): RunTally {
     if (result) counts[result] += 1;
     else if (required) requiredLeft += 1;
   }
+  const answered = counts.pass + counts.fail + counts.na;
   const open = run.status === 'in_progress';
   return {
     ...counts,
-    answered: counts.pass + counts.fail + counts.na,
+    answered,
     requiredLeft,
-    canComplete: open && requiredLeft === 0,
+    // Even where every check is optional, a run with no answer must not read "No issues found".
+    canComplete: open && requiredLeft === 0 && answered > 0,
     verdict: counts.fail > 0 ? 'issuesFound' : open ? 'inProgress' : 'noIssues',
   };
 }

@@ -1,2 +1,7 @@
+export * from './paper';
+export * from './pictured-pdf';
+export * from './report-editor';
+export * from './report-html';
 export * from './report-links';
 export * from './report-rules';
+export { deleteWithFiles } from './site-record-writes';

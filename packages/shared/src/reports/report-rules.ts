@@ -1,4 +1,4 @@
-import dayjs from 'dayjs';
+import { currentDay } from '../timesheet';
 import type { SiteReport } from '../types';
 
 export type ReportProblem = 'title' | 'date' | 'body';
@@ -9,19 +9,18 @@ const NEEDED: Record<SiteReport['status'], ReportProblem[]> = {
 };
 
 export function blankReport(id: string): SiteReport {
-  const now = dayjs();
   return {
     id,
     title: '',
     job: '',
-    date: now.format('YYYY-MM-DD'),
+    date: currentDay(),
     weather: '',
     body: '',
     photoFiles: [],
     measurementIds: [],
     checklistRunIds: [],
     status: 'draft',
-    updatedAt: now.toISOString(),
+    updatedAt: new Date().toISOString(),
   };
 }
 

@@ -1,3 +1,65 @@
-export function OwnerDataGroup(): null {
-  return null;
+import { showDate } from '@jobsite/shared/i18n';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useFormat } from '../../hooks/useFormat';
+import { lookStyles } from '../../hooks/useLook';
+import { useOwnerData } from '../../hooks/useOwnerData';
+import { useText } from '../../hooks/useText';
+import { ActionButton, Callout, Panel, Txt } from '../base';
+
+export function OwnerDataGroup(): ReactElement {
+  const t = useText();
+  const { locale } = useFormat();
+  const styles = useStyles();
+  const { lastExport, progress, notices, exportAll, importPicked, deleteAll } = useOwnerData();
+  const busy = progress !== null;
+  const percent = Math.round(100 * (progress ?? 0));
+
+  return (
+    <Panel title={t('ownerData.title')}>
+      <Txt tone="secondary">{t('ownerData.warning')}</Txt>
+      <Txt kind="label" tone={lastExport ? 'text' : 'amber'} testID="last-export-text">
+        {lastExport
+          ? t('ownerData.lastExport', { date: showDate(lastExport, locale, 'moment') })
+          : t('ownerData.neverExported')}
+      </Txt>
+      <ActionButton
+        icon="export-variant"
+        label={t('ownerData.export')}
+        disabled={busy}
+        testID="export-data-btn"
+        onPress={exportAll}
+      />
+      {busy && (
+        <View role="progressbar" aria-label={t('ownerData.title')} aria-valuenow={percent} style={styles.track}>
+          <View style={[styles.done, { width: `${percent}%` }]} />
+        </View>
+      )}
+      {notices.map((notice, index) => (
+        <Callout key={index} testID="data-notice-text" {...notice} />
+      ))}
+      <ActionButton
+        kind="outline"
+        icon="import"
+        label={t('ownerData.import')}
+        disabled={busy}
+        testID="import-data-btn"
+        onPress={importPicked}
+      />
+      <ActionButton
+        kind="outline"
+        accent="red"
+        icon="delete-forever"
+        label={t('ownerData.delete')}
+        disabled={busy}
+        testID="delete-data-btn"
+        onPress={deleteAll}
+      />
+    </Panel>
+  );
 }
+
+const useStyles = lookStyles(({ colors }) => ({
+  track: { height: 16, borderRadius: 8, borderWidth: 1, borderColor: colors.outline, overflow: 'hidden' },
+  done: { height: '100%', backgroundColor: colors.blue.fill },
+}));

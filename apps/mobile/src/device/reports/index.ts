@@ -1,1 +1,3 @@
-export const reportDevices = {};
+import { htmlToPdf } from './html-to-pdf';
+
+export const reportDevices = { htmlToPdf };

@@ -1,0 +1,67 @@
+import type { Page } from '@playwright/test';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { savedBy, storedFiles } from './support/site-records';
+import { expect, openApp, shown, storedRecords, test } from './support/test';
+
+// It holds every kind of record, with English, dark and imperial settings.
+const FIXTURE = readFileSync(join(__dirname, '../../../packages/shared/src/archive/fixtures/format-1.zip'));
+
+async function importZip(page: Page, buffer: Buffer) {
+  const chooser = page.waitForEvent('filechooser');
+  await shown(page, 'import-data-btn').click();
+  await (await chooser).setFiles({ name: 'backup.zip', mimeType: 'application/zip', buffer });
+  await expect(shown(page, 'data-notice-text')).toBeVisible();
+  return shown(page, 'data-notice-text');
+}
+
+const holdings = async (page: Page) => ({
+  records: await storedRecords(page, ''),
+  small: await Promise.all(['settings/', 'history/', 'query/'].map((kind) => storedRecords(page, kind, 'small'))),
+  files: await storedFiles(page),
+});
+
+test('an export restores everything on an empty install, and only once @records', async ({
+  page,
+  browser,
+  baseURL,
+}) => {
+  await openApp(page, { screen: 'Settings' });
+  await expect(shown(page, 'last-export-text')).toHaveText('Not exported yet');
+  await importZip(page, FIXTURE);
+  const { name, buffer } = await savedBy(page, 'export-data-btn');
+  expect(name).toMatch(/^jobsite-data-[\d-]+\.zip$/);
+  await expect(shown(page, 'last-export-text')).toContainText('Last export:');
+
+  const other = await browser.newPage({ baseURL });
+  await openApp(other, { screen: 'Settings' });
+  await expect(await importZip(other, buffer)).toContainText('Records imported: 10');
+  await expect(shown(other, 'units-imperial-btn')).toBeChecked();
+  await expect(await importZip(other, buffer)).toContainText('already has every record');
+  expect(await holdings(other)).toEqual(await holdings(page));
+  await other.close();
+});
+
+test('an archive that is cut short changes nothing, and says why @records', async ({ page }) => {
+  await openApp(page, { screen: 'Settings' });
+  await expect(await importZip(page, FIXTURE.subarray(0, -100))).toContainText('incomplete or has been altered');
+  expect(await holdings(page)).toEqual({ records: [], small: [[], [], []], files: {} });
+});
+
+test('Delete all data empties every list and keeps the settings @records @acceptance', async ({ page }) => {
+  await openApp(page, { screen: 'Settings' });
+  await importZip(page, FIXTURE);
+  const before = await holdings(page);
+  expect(before.records).toHaveLength(10);
+  await shown(page, 'delete-data-btn').click();
+  await shown(page, 'cancel-btn').click();
+  expect(await holdings(page)).toEqual(before);
+
+  await shown(page, 'delete-data-btn').click();
+  await shown(page, 'confirm-btn').click();
+  await expect(shown(page, 'message-text')).toHaveText('All data deleted');
+  expect(await holdings(page)).toEqual({ records: [], small: [before.small[0], [], []], files: {} });
+  await expect(shown(page, 'units-imperial-btn')).toBeChecked();
+  await openApp(page, { screen: 'Reports' });
+  await expect(shown(page, 'reports-screen')).toContainText('No reports yet');
+});

@@ -1,0 +1,42 @@
+import { momentOfRun, tallyRun, type RunVerdict } from '@jobsite/shared/checklists';
+import { showDate } from '@jobsite/shared/i18n';
+import type { CheckRun } from '@jobsite/shared/types';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useFormat } from '../../hooks/useFormat';
+import { useText } from '../../hooks/useText';
+import { goTo } from '../../stores/router';
+import { GAP, type Accent } from '../../theme';
+import { RowLink, StatusTag } from '../base';
+
+export const VERDICT_ACCENTS: Record<RunVerdict, Accent> = {
+  inProgress: 'amber',
+  issuesFound: 'red',
+  noIssues: 'green',
+};
+
+export function runSubtitle(run: CheckRun, locale: string): string {
+  return [run.job.trim(), showDate(momentOfRun(run), locale, 'moment')].filter(Boolean).join(' · ');
+}
+
+export function RunRow({ run, trailing }: { run: CheckRun; trailing?: ReactElement }): ReactElement {
+  const t = useText();
+  const { locale } = useFormat();
+  const { verdict } = tallyRun(run);
+  return (
+    <RowLink
+      title={run.name}
+      subtitle={runSubtitle(run, locale)}
+      trailing={trailing}
+      testID="run-btn"
+      onPress={() => goTo({ screen: 'CheckRun', params: { id: run.id } })}
+    >
+      <View style={styles.tags}>
+        {run.status === 'in_progress' && <StatusTag accent="amber" icon="clock" text={t('checklist.inProgress')} />}
+        {verdict !== 'inProgress' && <StatusTag accent={VERDICT_ACCENTS[verdict]} text={t(`checklist.${verdict}`)} />}
+      </View>
+    </RowLink>
+  );
+}
+
+const styles = StyleSheet.create({ tags: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP.xs, marginTop: 2 } });

@@ -1,0 +1,55 @@
+import { showDate } from '@jobsite/shared/i18n';
+import { describeMeasurement } from '@jobsite/shared/measurements';
+import type { ReportEditor } from '@jobsite/shared/reports';
+import { CHECK_RUNS, MEASUREMENTS, type SiteReport } from '@jobsite/shared/types';
+import type { ReactElement } from 'react';
+import { useFormat } from '../../hooks/useFormat';
+import { useText } from '../../hooks/useText';
+import { LATEST_MEASURED } from '../../stores/measurement-store';
+import { goTo } from '../../stores/router';
+import { LATEST_RUNS } from '../../stores/site-record-store';
+import { Vacancy } from '../base';
+import { RunRow, runSubtitle } from '../checklists/RunRow';
+import { MeasurementRow } from '../measurements/MeasurementRow';
+import { LinkedRecords } from './LinkedRecords';
+
+export function ReportLinks({ editor, report }: { editor: ReportEditor; report: SiteReport }): ReactElement {
+  const t = useText();
+  const format = useFormat();
+  return (
+    <>
+      <LinkedRecords
+        kind={MEASUREMENTS}
+        order={LATEST_MEASURED}
+        ids={report.measurementIds}
+        onChange={(measurementIds) => editor.edit({ measurementIds })}
+        title={t('report.measurements')}
+        addLabel={t('report.linkMeasurements')}
+        empty={<Vacancy icon="ruler" title={t('measurement.emptyTitle')} text={t('report.noMeasurements')} />}
+        describe={(measurement) => {
+          const { title, summary, practice } = describeMeasurement(measurement, format, t);
+          const taken = showDate(measurement.createdAt, format.locale, 'moment');
+          return { label: title, hint: [summary, practice, taken].filter(Boolean).join(' · ') };
+        }}
+        renderRow={(measurement, unlinkButton) => (
+          <MeasurementRow
+            measurement={measurement}
+            trailing={unlinkButton}
+            onPress={() => goTo({ screen: 'MeasurementDetail', params: { id: measurement.id } })}
+          />
+        )}
+      />
+      <LinkedRecords
+        kind={CHECK_RUNS}
+        order={LATEST_RUNS}
+        ids={report.checklistRunIds}
+        onChange={(checklistRunIds) => editor.edit({ checklistRunIds })}
+        title={t('toolName.checklists')}
+        addLabel={t('report.linkRuns')}
+        empty={<Vacancy icon="clipboard-check-outline" title={t('checklist.noRuns')} />}
+        describe={(run) => ({ label: run.name, hint: runSubtitle(run, format.locale) })}
+        renderRow={(run, unlinkButton) => <RunRow run={run} trailing={unlinkButton} />}
+      />
+    </>
+  );
+}
