@@ -1,1 +1,11 @@
+export * from './app-search';
+export type { MarkedText } from './highlight';
+export { presentResult, titleOf } from './present';
+export { LONGEST_QUERY, type Query } from './query/terms';
+export * from './search-engine';
 export * from './source';
+export type { SearchDatabase, SqlRow } from './store/database';
+export type { FoundEntry } from './store/reader';
+export * from './live-query';
+export * from './past-queries';
+export * from './voice-query';

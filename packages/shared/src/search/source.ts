@@ -28,8 +28,10 @@ export interface RecordSource<T extends StoredRecord = StoredRecord> {
 export interface BundledEntry extends SearchScope {
   id: string;
   title: string;
-  /** Other names. Typing one exactly ranks as typing the title does. */
+  /** Other names. Typing one exactly ranks just below typing a title. */
   aliases?: readonly string[];
+  /** Related words and tasks. They rank below every title and alias that is typed exactly. */
+  keywords?: readonly string[];
   body: string;
   destination: Destination;
 }

@@ -1,1 +1,3 @@
-export const voiceDevices = {};
+import { speechRecognizer } from './speech-recognizer';
+
+export const voiceDevices = { speechRecognizer };

@@ -1,0 +1,37 @@
+import { createAppSearch, rememberQuery, type SearchEngine } from '@jobsite/shared/search';
+import { PAST_QUERIES, type LanguageCode } from '@jobsite/shared/types';
+import { newId } from '../device/ids';
+import { openSearchDatabase } from '../storage/search-database';
+import { runtime } from './runtime';
+import { useSettingsStore } from './settings-store';
+
+/** Milliseconds after start-up at which the index is checked, so that Home is drawn and usable first. */
+const QUIET_START = 2500;
+
+const currentLanguage = (): LanguageCode => useSettingsStore.getState().settings.language;
+
+let engine: SearchEngine | undefined;
+
+export function appSearch(): SearchEngine {
+  if (engine) return engine;
+  const { index } = (engine = createAppSearch(openSearchDatabase(), runtime().records, currentLanguage()));
+  useSettingsStore.subscribe(({ settings }) => index.setLanguage(settings.language));
+  return engine;
+}
+
+/** Call once the settings are loaded. What is saved before the index is checked is found by that check. */
+export function startSearchSoon(): void {
+  setTimeout(() => void appSearch().index.update(), QUIET_START);
+}
+
+/** Puts a query that was submitted or opened at the top of the history. */
+export async function noteQuery(text: string, viaVoice: boolean): Promise<void> {
+  const { small } = runtime();
+  const query = { id: newId(), text, viaVoice, language: currentLanguage(), createdAt: new Date().toISOString() };
+  try {
+    const changes = rememberQuery((await small.list(PAST_QUERIES)).records, query);
+    if (changes.length > 0) await small.commit(changes);
+  } catch {
+    // The person asked to search, not to save: a full disk must not get in the way of that.
+  }
+}

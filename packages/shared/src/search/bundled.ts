@@ -1,0 +1,44 @@
+import { loadLibrary } from '../content';
+import { loadTranslate } from '../i18n';
+import { KIT_TOOLS } from '../tools';
+import type { LanguageCode } from '../types';
+import type { BundledEntry, BundledSource } from './source';
+import { BUNDLED_SOURCES } from './sources';
+import type { IndexEntry } from './store/entry';
+
+const toolEntries: BundledSource = (t) =>
+  KIT_TOOLS.map(({ id, name, purpose, keywords, destination }) => ({
+    id,
+    type: 'tool',
+    title: t(name),
+    keywords: t(keywords).split(/\s*[,،、，]\s*/),
+    body: t(purpose),
+    destination,
+  }));
+
+async function entriesIn(language: LanguageCode): Promise<BundledEntry[]> {
+  const [t, library] = await Promise.all([loadTranslate(language), loadLibrary(language)]);
+  const articles = library.entries.map(
+    ({ id, type, category, title, aliases, body }): BundledEntry => ({
+      id,
+      type: type === 'tool' ? 'encyclopedia' : type,
+      category,
+      title,
+      aliases,
+      body,
+      destination: { screen: 'LibraryEntry', params: { id } },
+    }),
+  );
+  return [...[toolEntries, ...BUNDLED_SOURCES].flatMap((source) => source(t)), ...articles];
+}
+
+/** Everything that ships with the app, in one language, each with its English. */
+export async function loadBundled(language: LanguageCode): Promise<IndexEntry[]> {
+  const entries = await entriesIn(language);
+  if (language === 'en') return entries;
+  const originals = new Map((await entriesIn('en')).map((entry) => [`${entry.type} ${entry.id}`, entry]));
+  return entries.map((entry) => {
+    const { title, aliases, keywords, body } = originals.get(`${entry.type} ${entry.id}`) ?? entry;
+    return { ...entry, english: { title, aliases, keywords, body } };
+  });
+}

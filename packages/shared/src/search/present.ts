@@ -1,0 +1,34 @@
+import type { Translate } from '../i18n';
+import { highlight, snippet, termsMissing, type MarkedText } from './highlight';
+import type { Query } from './query/terms';
+import type { FoundEntry } from './store/reader';
+import { fold } from './text/fold';
+
+/** A result as its row shows it. */
+export interface ShownResult {
+  title: MarkedText;
+  /** The English name beside a translated one, or the tool's name beside a person's own. Empty if there is none. */
+  subtitle: MarkedText;
+  snippet: MarkedText;
+}
+
+export function titleOf({ title, ownerTitle, label }: FoundEntry, t: Translate): string {
+  return title || ownerTitle || (label ? t(label) : '');
+}
+
+/** What a snippet may be taken from, the active language first. Keywords are searched, never shown. */
+export function textsOf({ body, aliases = [], english }: FoundEntry): string[] {
+  return [body, aliases.join(', '), english?.aliases?.join(', ') ?? '', english?.body ?? ''];
+}
+
+export function presentResult(entry: FoundEntry, { terms }: Query, t: Translate): ShownResult {
+  const title = titleOf(entry, t);
+  const second = entry.english?.title ?? (entry.label ? t(entry.label) : '');
+  const subtitle = fold(second) === fold(title) ? '' : second;
+  return {
+    title: highlight(title, terms),
+    subtitle: highlight(subtitle, terms),
+    // The snippet shows why a result matched when its names do not.
+    snippet: snippet(textsOf(entry), termsMissing([title, subtitle], terms), terms),
+  };
+}

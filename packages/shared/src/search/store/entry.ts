@@ -1,0 +1,80 @@
+import type { MessageKey } from '../../i18n';
+import { RESULT_TYPES, type Destination, type ResultType, type SearchScope } from '../../types';
+import { nameTokens } from '../text/names';
+import { indexTokens } from '../text/tokens';
+
+interface Wording {
+  title: string;
+  aliases?: readonly string[];
+  keywords?: readonly string[];
+  body: string;
+}
+
+/** A record, or a bundled entry in the active language with its English, as the index keeps it. */
+export interface IndexEntry extends SearchScope, Wording {
+  id: string;
+  destination: Destination;
+  english?: Wording;
+  label?: MessageKey;
+  /** The key of the entry whose title is shown for this one. */
+  owner?: string;
+  date?: string;
+}
+
+/** The token that stands for a label or a category, in any language. */
+export function tagToken(tag: string): string {
+  return `@${tag.toLowerCase().replace(/[^a-z\d.]/g, '_')}`;
+}
+
+/** "Hex key (Allen key)" and "Wrench / spanner" each hold two names. */
+function namesWithin(title: string): string[] {
+  const names = title.split(/[()（）]| \/ /).filter((name) => name.trim());
+  return names.length > 1 ? names : [];
+}
+
+/** An entry's three columns, and those of its tokens that belong in the vocabulary. */
+export function columnsOf(entry: IndexEntry): { columns: string[]; vocabulary: Set<string> } {
+  const { title, aliases = [], keywords = [], english, label, category } = entry;
+  const foreign = english ? [...(english.aliases ?? []), ...(english.keywords ?? [])] : [];
+  const wholeNames = [
+    ...nameTokens(title, ['writtenTitle', 'title']),
+    ...[...aliases, ...namesWithin(title)].flatMap((alias) => nameTokens(alias, ['writtenAlias', 'alias'])),
+    ...(english ? nameTokens(english.title, ['englishTitle']) : []),
+    ...[...keywords, ...foreign].flatMap((keyword) => nameTokens(keyword, ['keyword'])),
+  ];
+  const vocabulary = new Set(wholeNames);
+  const column = (...texts: (string | undefined)[]): string => {
+    const tokens = indexTokens(texts.join('\n'));
+    for (const { kind, text } of tokens) if (kind === 'word' || kind === 'extra' || kind === 'run') vocabulary.add(text);
+    return tokens.map(({ text }) => text).join(' ');
+  };
+  const tags = [label, category].flatMap((tag) => (tag ? [tagToken(tag)] : []));
+  const columns = [
+    title || !label ? column(title) : tagToken(label),
+    [column(...aliases, ...keywords, english?.title, ...foreign), ...wholeNames, ...tags].join(' '),
+    column(entry.body, english?.body),
+  ];
+  return { columns, vocabulary };
+}
+
+// A row id is its entry's type, title length, age and serial number. FTS5 walks matches in row id order, so the first
+// few of a type are its shortest titles, newest first, and nothing has to be read or sorted to count or rank them.
+const SERIALS = 2 ** 26;
+const DAYS = 2 ** 15;
+const LENGTHS = 2 ** 6;
+export const IDS_PER_TYPE = SERIALS * DAYS * LENGTHS;
+
+export function rowIdOf({ type, title, date }: IndexEntry, serial: number): number {
+  const day = Math.floor(Date.parse(date ?? '') / 86_400_000) || 0;
+  const age = DAYS - 1 - Math.min(Math.max(day, 0), DAYS - 1);
+  const place = Math.min(title.length, LENGTHS - 1) * DAYS + age;
+  return firstRowId(type) + place * SERIALS + (serial % SERIALS);
+}
+
+export function firstRowId(type: ResultType): number {
+  return RESULT_TYPES.indexOf(type) * IDS_PER_TYPE;
+}
+
+export function titleLengthAt(rowId: number): number {
+  return Math.floor(rowId / SERIALS / DAYS) % LENGTHS;
+}

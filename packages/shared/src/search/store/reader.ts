@@ -1,0 +1,110 @@
+import { RESULT_TYPES, type ResultType, type SearchScope } from '../../types';
+import type { Tier } from '../query/tiers';
+import type { SearchDatabase } from './database';
+import { firstRowId, IDS_PER_TYPE, tagToken, titleLengthAt, type IndexEntry } from './entry';
+
+/** The matches of one type. */
+export interface RankedGroup {
+  type: ResultType;
+  count: number;
+  /** Best first. */
+  rowIds: number[];
+  /** How good its first match is. Lower is better. */
+  standing: number;
+}
+
+/** Up to this many matches are all ranked in one pass, with BM25. Beyond it, only the first of each type are read. */
+const FEW = 200;
+const EVERY_ROW = [0, RESULT_TYPES.length * IDS_PER_TYPE];
+
+const MATCHING = 'words WHERE words MATCH ask.value->>0 AND words.rowid BETWEEN ask.value->>1 AND ask.value->>2';
+const COUNT = `SELECT words.rowid / ${IDS_PER_TYPE} AS type, count(*) FROM json_each(?) ask CROSS JOIN ${MATCHING}
+  GROUP BY type`;
+const RANK = `SELECT CASE WHEN ask.value->>3
+  THEN (SELECT json_group_array(id) FROM (SELECT rowid AS id FROM ${MATCHING} ORDER BY bm25(words, 8, 4, 1)))
+  ELSE (SELECT json_group_array(id) FROM (SELECT rowid AS id FROM ${MATCHING} ORDER BY rowid LIMIT CAST(? AS INTEGER)))
+  END FROM json_each(?) ask`;
+
+const rangeOf = (type: ResultType): number[] => [firstRowId(type), firstRowId(type) + IDS_PER_TYPE - 1];
+
+function within(expression: string, scope?: SearchScope): string {
+  return scope?.category ? `(${expression}) AND "${tagToken(scope.category)}"` : expression;
+}
+
+export async function countMatches(
+  database: SearchDatabase,
+  tiers: readonly Tier[],
+  scope?: SearchScope,
+): Promise<RankedGroup[]> {
+  const ask = [within(tiers[tiers.length - 1].expression, scope), ...(scope ? rangeOf(scope.type) : EVERY_ROW)];
+  const rows = await database.run(COUNT, [JSON.stringify([ask])]);
+  return rows.map(([type, count]) => ({
+    type: RESULT_TYPES[type as number],
+    count: count as number,
+    rowIds: [],
+    standing: 0,
+  }));
+}
+
+/** Gives each group its best `limit` matches, and puts the best group first. */
+export async function rankMatches(
+  database: SearchDatabase,
+  tiers: readonly Tier[],
+  groups: RankedGroup[],
+  limit: number,
+  scope?: SearchScope,
+): Promise<void> {
+  const few = groups.reduce((total, { count }) => total + count, 0) <= FEW;
+  const ranges = few && groups.length > 1 ? [EVERY_ROW] : groups.map(({ type }) => rangeOf(type));
+  const asks = ranges.flatMap(([first, last]) =>
+    tiers.map(({ expression, inBody }) => [within(expression, scope), first, last, few && inBody]),
+  );
+  const rows = await database.run(RANK, [String(few ? FEW : limit), JSON.stringify(asks)]);
+  const byType = new Map(groups.map((group) => [RESULT_TYPES.indexOf(group.type), group]));
+  const seen = new Set<number>();
+  rows.forEach(([ids], index) => {
+    const { rank, exact, inBody } = tiers[index % tiers.length];
+    for (const id of JSON.parse(ids as string) as number[]) {
+      const group = byType.get(Math.floor(id / IDS_PER_TYPE));
+      if (!group || group.rowIds.length >= limit || seen.has(id)) continue;
+      // Of two titles that hold the query, the shorter is more nearly it.
+      if (group.rowIds.length === 0) group.standing = rank * 100 + (exact || inBody ? 0 : titleLengthAt(id) || 99);
+      group.rowIds.push(id);
+      seen.add(id);
+    }
+  });
+  groups.sort((one, other) => one.standing - other.standing || firstRowId(one.type) - firstRowId(other.type));
+}
+
+/** An entry that was found. One that is shown under another's title has that title as `ownerTitle`. */
+export interface FoundEntry extends IndexEntry {
+  key: string;
+  ownerTitle?: string;
+}
+
+export async function readEntries(database: SearchDatabase, rowIds: readonly number[]): Promise<FoundEntry[]> {
+  const rows = await database.run(
+    `SELECT found.key, found.entry, owner.entry->>'title' FROM json_each(?) ask
+     CROSS JOIN entries found ON found.id = ask.value LEFT JOIN entries owner ON owner.key = found.owner`,
+    [JSON.stringify(rowIds)],
+  );
+  if (rows.length < rowIds.length) throw new Error('The search index has a missing row');
+  return rows.map(([key, text, ownerTitle]) => {
+    const entry = JSON.parse(text as string) as FoundEntry;
+    entry.key = key as string;
+    entry.ownerTitle = (ownerTitle as string | null) ?? undefined;
+    return entry;
+  });
+}
+
+export async function readIds(database: SearchDatabase, rowIds: readonly number[]): Promise<string[]> {
+  const [[ids]] = await database.run(
+    `SELECT json_group_array(entry->>'id') FROM json_each(?) ask CROSS JOIN entries ON entries.id = ask.value`,
+    [JSON.stringify(rowIds)],
+  );
+  return JSON.parse(ids as string) as string[];
+}
+
+export async function readLabels(database: SearchDatabase): Promise<string[]> {
+  return (await database.run('SELECT DISTINCT label FROM entries WHERE label IS NOT NULL')).map(([label]) => `${label}`);
+}

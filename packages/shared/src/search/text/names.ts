@@ -1,0 +1,46 @@
+import { readTokens, withoutArticle, type Token } from './tokens';
+
+/**
+ * A whole name is one token, so that typing it exactly comes first. Best first: accents tell apart words such as the
+ * Vietnamese for saw and for door, so a name as written beats a folded one.
+ */
+const NAME_RANKS = ['writtenTitle', 'writtenAlias', 'title', 'alias', 'englishTitle', 'keyword'] as const;
+export type NameRank = (typeof NAME_RANKS)[number];
+
+const LONGEST_NAME = 80;
+
+export function nameToken(rank: NameRank, key: string): string {
+  return `=${NAME_RANKS.indexOf(rank)}${key}`;
+}
+
+export function writtenKey(name: string): string {
+  return name
+    .slice(0, LONGEST_NAME)
+    .normalize('NFKC')
+    .toLowerCase()
+    .trim()
+    .replace(/[^a-z\d.,/\u00c0-\u1fff\u3041-\ud7ff]+/g, '_');
+}
+
+/** Words run together, so that "tapemeasure" is the name "Tape measure". Sizes stay apart. */
+export function foldedKey(tokens: readonly Pick<Token, 'kind' | 'text'>[]): string {
+  let key = '';
+  for (const { kind, text } of tokens) {
+    if (kind === 'word') key += text < '\u0620' ? text : withoutArticle(withoutArticle(text));
+    else if (kind === 'run') key += text.replace(/ー$/, '');
+    else if (kind !== 'extra') key += `_${text}_`;
+  }
+  return key;
+}
+
+/** The tokens under which a name is indexed. */
+export function nameTokens(name: string, ranks: readonly NameRank[]): string[] {
+  const key = name.length > LONGEST_NAME ? '' : foldedKey(readTokens(name));
+  return key ? ranks.map((rank) => nameToken(rank, rank.startsWith('written') ? writtenKey(name) : key)) : [];
+}
+
+/** The tokens that a query would be if it were a name, best first. */
+export function namesTyped(text: string, tokens: readonly Token[]): string[] {
+  const [written, folded] = [writtenKey(text), foldedKey(tokens)];
+  return NAME_RANKS.map((rank, index) => nameToken(rank, index < 2 ? written : folded));
+}

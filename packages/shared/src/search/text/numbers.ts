@@ -1,0 +1,48 @@
+// These read folded text, in which \u0001 is a space that does not break.
+const MIXED = String.raw`\d{1,3}[ \u0001-]{1,3}\d{1,2}/(?:2|3|4|8|16|32|64)(?![\d/])`;
+const FRACTION = String.raw`(?<!\d/)\d{1,2}/\d{1,2}(?!\d|[/.,]\d)`;
+const CABLE = String.raw`(?<!\d-)(?:6|8|1[02468])-[234](?!\d|[-/.,]\d)`;
+const GROUPED = String.raw`[1-9]\d{0,2}(?:(?:\u0001\d{3}| 000)+(?:[.,]\d+)?|(?:,\d{3})+\.\d+|(?:\.\d{3})+,\d+|(?:,\d{2,3})+,\d{3}|(?:\.\d{3}){2,})(?!\d)`;
+// Three numbers in a row, as in 12.03.2026 or 1,2,3, are not decimals.
+const DECIMAL = String.raw`(?<!\d[.,])\d+[.,]\d+(?!\d|[.,]\d)|(?<![^\s(x*=~-])\.\d+`;
+
+export const NUMBER = `(?<!#)${MIXED}|${FRACTION}|${CABLE}|${GROUPED}|${DECIMAL}|\\d+`;
+
+/** 1,250 and 1.250 are a thousand and more to some, and one and a quarter to others. They are indexed as written. */
+const TWO_WAYS = /^[1-9]\d{0,2}[.,]\d{3}$/;
+
+function decimal(whole: string, part = ''): string {
+  const digits = part.replace(/0+$/, '');
+  return (whole.replace(/\D/g, '').replace(/^0+/, '') || '0') + (digits && `.${digits}`);
+}
+
+/** One spelling for each value that `NUMBER` matches. */
+export function numberToken(written: string): string {
+  if (/^[1-9]\d*$/.test(written) || TWO_WAYS.test(written)) return written;
+  if (written.includes('/')) return written.replace(/[^\d/]+/, '+');
+  if (written.includes('-')) return written.replace('-', '/');
+  const [, whole, mark, part] = /^(.*)([.,])(\d+)$/.exec(written) ?? [];
+  return mark && !whole.includes(mark) ? decimal(whole, part) : decimal(written);
+}
+
+/** The tokens that may stand for the same value, to someone who does or does not write a decimal comma. */
+export function sameNumbers(token: string, decimalComma: boolean): string[] {
+  const [whole, part = ''] = token.split(/[.,]/);
+  if (TWO_WAYS.test(token)) {
+    const comma = token.includes(',');
+    return [
+      `${whole},${part}`,
+      `${whole}.${part}`,
+      ...(comma || decimalComma ? [whole + part] : []),
+      ...(!comma || decimalComma ? [decimal(whole, part)] : []),
+    ];
+  }
+  if (/^[1-9]\d{3,5}$/.test(token)) {
+    const marks = decimalComma ? [',', '.', ' '] : [','];
+    return [token, ...marks.map((mark) => token.slice(0, -3) + mark + token.slice(-3))];
+  }
+  if (/^[1-9]\d{0,2}\.\d\d?$/.test(token)) {
+    return [token, ...(decimalComma ? ['.', ','] : ['.']).map((mark) => whole + mark + part.padEnd(3, '0'))];
+  }
+  return [token];
+}

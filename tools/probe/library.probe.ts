@@ -1,0 +1,17 @@
+import { memoryKeyValues } from '@jobsite/shared/fakes';
+import { RecordStore } from '@jobsite/shared/records';
+import { createAppSearch, type SearchEngine } from '@jobsite/shared/search';
+import type { LanguageCode } from '@jobsite/shared/types';
+import { FakeDatabase } from '../../packages/shared/src/search/fake-database';
+import { inputLines, printAnswer } from './lines';
+
+const installs = new Map<LanguageCode, SearchEngine>();
+
+for await (const { id, lang, text } of inputLines<{ id: string; lang: LanguageCode; text: string }>()) {
+  const engine = installs.get(lang) ?? createAppSearch(new FakeDatabase(), new RecordStore(memoryKeyValues()), lang);
+  installs.set(lang, engine);
+  await engine.index.update();
+  // In the order of the screen: the best group first, with the first few of each.
+  const { groups } = await engine.search(text, { limit: 20 });
+  printAnswer({ id, hits: groups.flatMap(({ entries }) => entries.map(({ type, title }) => ({ type, title }))) });
+}
