@@ -1,5 +1,5 @@
 import type { SearchRoutes } from '@jobsite/shared/types';
+import FinderScreen from '../screens/search/FinderScreen';
 import type { ScreenTable } from './routes.types';
 
-// Fill in as `Name: () => NameScreen`, and drop the Partial.
-export const SEARCH_SCREENS: Partial<ScreenTable<keyof SearchRoutes>> = {};
+export const SEARCH_SCREENS: ScreenTable<keyof SearchRoutes> = { Search: () => FinderScreen };

@@ -18,17 +18,15 @@ const toolEntries: BundledSource = (t) =>
 
 async function entriesIn(language: LanguageCode): Promise<BundledEntry[]> {
   const [t, library] = await Promise.all([loadTranslate(language), loadLibrary(language)]);
-  const articles = library.entries.map(
-    ({ id, type, category, title, aliases, body }): BundledEntry => ({
-      id,
-      type: type === 'tool' ? 'encyclopedia' : type,
-      category,
-      title,
-      aliases,
-      body,
-      destination: { screen: 'LibraryEntry', params: { id } },
-    }),
-  );
+  const articles = library.entries.map(({ id, type, category, title, aliases, body }): BundledEntry => ({
+    id,
+    type: type === 'tool' ? 'encyclopedia' : type,
+    category,
+    title,
+    aliases,
+    body,
+    destination: { screen: 'LibraryEntry', params: { id } },
+  }));
   return [...[toolEntries, ...BUNDLED_SOURCES].flatMap((source) => source(t)), ...articles];
 }
 

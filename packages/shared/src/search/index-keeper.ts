@@ -214,8 +214,10 @@ export class IndexKeeper {
       const unseen = (this.unseen = new Set(await this.inTurn(() => keysStarting(database, RECORDS))));
       const revision = await records.revision();
       for (const { kind } of this.sources.values()) {
-        for (const record of (await records.list(kind)).records) this.note(kind, record);
-        await this.writePending();
+        await records.walk(kind, async (slice) => {
+          for (const record of slice) this.note(kind, record);
+          await this.writePending();
+        });
       }
       for (const key of unseen) this.pending.set(key, () => null);
       await this.writePending();

@@ -11,7 +11,7 @@ export class LiveQuery<Result> {
   private question: (() => Promise<Result>) | undefined;
   private running = false;
   private outdated = false;
-  private timer: unknown;
+  private timer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
     private readonly index: Pick<IndexKeeper, 'subscribe' | 'behind'>,

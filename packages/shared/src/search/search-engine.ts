@@ -32,6 +32,8 @@ export interface SearchResults {
   corrected?: string;
   /** The index was behind, so there may be more. */
   partial: boolean;
+  /** The index could not catch up, as on a full disk. */
+  stalled: boolean;
 }
 
 export interface SearchChoice {
@@ -74,13 +76,26 @@ export class SearchEngine {
       const entries = groups.length > 0 ? await readEntries(database, shown.flat()) : [];
       const [best] = entries;
       const corrected =
-        asTyped && best && respelled(query, asTyped, [best.title, best.english?.title ?? '', ...textsOf(best), ...(best.keywords ?? []), ...(best.english?.keywords ?? [])]);
+        asTyped &&
+        best &&
+        respelled(query, asTyped, [
+          best.title,
+          best.english?.title ?? '',
+          ...textsOf(best),
+          ...(best.keywords ?? []),
+          ...(best.english?.keywords ?? []),
+        ]);
       return {
         query,
-        groups: groups.map(({ type, count }, index) => ({ type, count, entries: entries.splice(0, shown[index].length) })),
+        groups: groups.map(({ type, count }, index) => ({
+          type,
+          count,
+          entries: entries.splice(0, shown[index].length),
+        })),
         listed,
         corrected,
         partial,
+        stalled: this.index.stalled,
       };
     });
   }
@@ -123,7 +138,8 @@ export class SearchEngine {
     const unknown = labels.filter((label) => !this.labelWords.has(`${language} ${label}`));
     if (unknown.length > 0) {
       const [t, inEnglish] = await Promise.all([loadTranslate(language), loadTranslate('en')]);
-      for (const label of unknown) this.labelWords.set(`${language} ${label}`, indexTokens(`${t(label)}\n${inEnglish(label)}`));
+      for (const label of unknown)
+        this.labelWords.set(`${language} ${label}`, indexTokens(`${t(label)}\n${inEnglish(label)}`));
     }
     return labels.map((label) => ({ tag: tagToken(label), tokens: this.labelWords.get(`${language} ${label}`) ?? [] }));
   }

@@ -18,9 +18,12 @@ const PATIENCE = { recognizer: 6000, firstWord: 8000, nextWord: 2500 };
 /** Of the `installed` locales, the one for `locale`'s own region or else any of its language. */
 export function nearestLocale(installed: readonly string[], locale: string): string | null {
   // Android names Mandarin cmn, and older versions name Indonesian in. Hong Kong's zh is Cantonese.
-  const plain = (tag: string): string => tag.toLowerCase().replace(/_/g, '-').replace(/^cmn/, 'zh').replace(/^in\b/, 'id');
+  const plain = (tag: string): string =>
+    tag.toLowerCase().replace(/_/g, '-').replace(/^cmn/, 'zh').replace(/^in\b/, 'id');
   const [language] = plain(locale).split('-');
-  const same = installed.filter((tag) => plain(tag).split('-')[0] === language && !/^zh.*-(hant|tw|hk)/.test(plain(tag)));
+  const same = installed.filter(
+    (tag) => plain(tag).split('-')[0] === language && !/^zh.*-(hant|tw|hk)/.test(plain(tag)),
+  );
   const usual = [plain(locale), `${language}-us`, `${language}-${language}`];
   return usual.flatMap((wanted) => same.filter((tag) => plain(tag) === wanted))[0] ?? same[0] ?? null;
 }
@@ -29,7 +32,7 @@ export function nearestLocale(installed: readonly string[], locale: string): str
 export class VoiceQuery {
   private installed: string | null = null;
   private listening: Listening | undefined;
-  private timer: unknown;
+  private timer: ReturnType<typeof setTimeout> | undefined;
   private words = '';
   /** Counts tries, so that an answer to an abandoned one is ignored. */
   private attempt = 0;

@@ -8,7 +8,8 @@ const SHORT_PARTS =
   ' bak kit zak dop vis tubo rohr sage wand ';
 
 // Suffixes that only look like a word: Genera-tor, funde-ring, lei-ding.
-const FALSE_SPLIT = /[aiks]\|tor|e\|ring|\|[^r](?:ing|ung)|\|(?:ation|ction|ment[eos]|mente?$|ement|lich|isch|heit|keit)/;
+const FALSE_SPLIT =
+  /[aiks]\|tor|e\|ring|\|[^r](?:ing|ung)|\|(?:ation|ction|ment[eos]|mente?$|ement|lich|isch|heit|keit)/;
 
 const isKorean = (word: string): boolean => word >= '\u3131';
 

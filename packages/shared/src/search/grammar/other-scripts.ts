@@ -20,10 +20,7 @@ const uk: GrammarRules = {
     'ти тися в ла ли ло є ють но ний на ні ння',
     'ити ив ила или ить ено ений ення',
   ],
-  changes: [
-    ...vowelSwaps('о/ е/ і/о і/е', CYRILLIC_VOWELS),
-    ...finalSwaps('к/ц г/з х/с'),
-  ],
+  changes: [...vowelSwaps('о/ е/ і/о і/е', CYRILLIC_VOWELS), ...finalSwaps('к/ц г/з х/с')],
   irregular: ['шов шва шви швів швом'],
   fillers: 'і й та в у на з для по до від як',
 };

@@ -27,7 +27,12 @@ function grammarNamed(name: GrammarName): Grammar {
   let grammar = prepared.get(name);
   if (!grammar) {
     const { endings, irregular = [], fillers = '' } = RULES[name];
-    grammar = { ...RULES[name], endings: endings.map(listOf), irregular: irregular.map(listOf), fillers: listOf(fillers) };
+    grammar = {
+      ...RULES[name],
+      endings: endings.map(listOf),
+      irregular: irregular.map(listOf),
+      fillers: listOf(fillers),
+    };
     prepared.set(name, grammar);
   }
   return grammar;

@@ -6,9 +6,8 @@ import { namesTyped } from '../text/names';
 import { sameNumbers } from '../text/numbers';
 import { pairsOf, readPlacedTokens, TIMES, withoutArticle, type Token } from '../text/tokens';
 
-/** A longer query is cut to this many characters, and then to this many words and sizes. */
+/** A longer query is cut to this many characters. */
 export const LONGEST_QUERY = 120;
-const MOST_TERMS = 12;
 
 /** Tokens in a row, with a space between them. When it is `open`, the last may go on. */
 export interface Phrase {
@@ -30,6 +29,8 @@ export interface Term extends Token {
 
 export interface Query {
   text: string;
+  /** Whether the text was longer than the limit. */
+  cut: boolean;
   language: LanguageCode;
   terms: Term[];
   /** The name tokens that the whole query would be, best first. */
@@ -85,7 +86,11 @@ function sizeTerm(parts: Token[], unit: string | undefined, language: LanguageCo
   // "12 a" may be the start of "12 AWG".
   if (unit) related.push(opened(text.replace(/\S+$/, unit)));
   const whole = { kind: parts[0].kind, text, start: parts[0].start, end: parts[parts.length - 1].end };
-  return termOf(whole, spellings.map(closed), related.map((phrase) => [phrase]));
+  return termOf(
+    whole,
+    spellings.map(closed),
+    related.map((phrase) => [phrase]),
+  );
 }
 
 function continuesSize(before: Token, token: Token, text: string): boolean {
@@ -102,7 +107,8 @@ function termsOf(tokens: Token[], text: string, language: LanguageCode): Term[] 
     if (token.kind === 'word' || token.kind === 'run') {
       const term = token.kind === 'word' ? wordTerm(token) : runTerm(token, text.slice(token.start, token.end));
       // A unit such as 毫米 is already part of its size.
-      if (token.end > (terms[terms.length - 1]?.end ?? 0) || terms[terms.length - 1].kind !== 'number') terms.push(term);
+      if (token.end > (terms[terms.length - 1]?.end ?? 0) || terms[terms.length - 1].kind !== 'number')
+        terms.push(term);
       continue;
     }
     const parts = [token];
@@ -111,7 +117,7 @@ function termsOf(tokens: Token[], text: string, language: LanguageCode): Term[] 
     const unit = tokens.find(({ kind, end }) => kind === 'extra' && end === parts[parts.length - 1].end);
     terms.push(sizeTerm(parts, unit?.text, language));
   }
-  return terms.slice(0, MOST_TERMS);
+  return terms;
 }
 
 /** "lock out" finds "lockout", and "PH 2" finds "PH2". */
@@ -132,7 +138,8 @@ function markOptional(terms: Term[], text: string, language: LanguageCode): void
     // The s of "Ohm's" and the Turkish ending in "M8'i". The last word may be the start of a longer one.
     const isEnding = index > 0 && term.text.length <= 3 && /^['’\u200c]$/.test(text[term.start - 1]);
     const isLast = index === terms.length - 1 && text[term.start - 1] !== '\u200c';
-    term.optional = (isEnding && !terms[index - 1].optional && (language === 'tr' || term.text === 's')) ||
+    term.optional =
+      (isEnding && !terms[index - 1].optional && (language === 'tr' || term.text === 's')) ||
       ((!isLast || /^هاي?$/.test(term.text)) && isFiller(term.text, language));
   });
   if (terms.every(({ optional }) => optional)) for (const term of terms) term.optional = false;
@@ -144,5 +151,5 @@ export function readQuery(typed: string, language: LanguageCode): Query {
   const terms = termsOf(tokens, text, language);
   joinNeighbours(terms);
   markOptional(terms, text, language);
-  return { text, language, terms, names: namesTyped(text, tokens) };
+  return { text, cut: typed.trim().length > LONGEST_QUERY, language, terms, names: namesTyped(text, tokens) };
 }

@@ -45,7 +45,12 @@ async function correctWord(term: Term, { language }: Query, vocabulary: Vocabula
   addForms(term, [...finished, ...words.filter((found) => isFormOf(stems, found))]);
   // With a whole word in reach, only its own longer forms are of interest.
   const longer = alike.filter((found) => finished.length === 0 || finished.some((start) => found.startsWith(start)));
-  term.related.push(...longer.filter((found) => !term.forms.includes(found)).slice(0, 32).map((text) => [{ text, open: false }]));
+  term.related.push(
+    ...longer
+      .filter((found) => !term.forms.includes(found))
+      .slice(0, 32)
+      .map((text) => [{ text, open: false }]),
+  );
 }
 
 /** Thai and kana spell by sound, so they have typos as alphabets do. One other kanji or hanzi is another word. */

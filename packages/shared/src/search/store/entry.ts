@@ -45,7 +45,8 @@ export function columnsOf(entry: IndexEntry): { columns: string[]; vocabulary: S
   const vocabulary = new Set(wholeNames);
   const column = (...texts: (string | undefined)[]): string => {
     const tokens = indexTokens(texts.join('\n'));
-    for (const { kind, text } of tokens) if (kind === 'word' || kind === 'extra' || kind === 'run') vocabulary.add(text);
+    for (const { kind, text } of tokens)
+      if (kind === 'word' || kind === 'extra' || kind === 'run') vocabulary.add(text);
     return tokens.map(({ text }) => text).join(' ');
   };
   const tags = [label, category].flatMap((tag) => (tag ? [tagToken(tag)] : []));

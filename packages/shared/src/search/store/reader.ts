@@ -106,5 +106,7 @@ export async function readIds(database: SearchDatabase, rowIds: readonly number[
 }
 
 export async function readLabels(database: SearchDatabase): Promise<string[]> {
-  return (await database.run('SELECT DISTINCT label FROM entries WHERE label IS NOT NULL')).map(([label]) => `${label}`);
+  return (await database.run('SELECT DISTINCT label FROM entries WHERE label IS NOT NULL')).map(
+    ([label]) => `${label}`,
+  );
 }

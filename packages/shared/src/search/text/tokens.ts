@@ -20,7 +20,8 @@ export const TIMES = '_x';
 const LETTER =
   'a-z\\u00df-\\u00f6\\u00f8-\\u02af\\u0370-\\u05f2\\u0620-\\u065f\\u066e-\\u06d3\\u06fa-\\u06ff\\u0750-\\u077f' +
   '\\u0900-\\u0963\\u0971-\\u0dff\\u10a0-\\u10ff\\u1200-\\u135f\\u1e00-\\u1fff';
-const UNSPACED = '\\u0e01-\\u0e3a\\u0e40-\\u0e4e\\u0e81-\\u0edf\\u1000-\\u109f\\u1780-\\u17d3\\u3005\\u3041-\\u3096\\u30fc\\u3400-\\u9fff';
+const UNSPACED =
+  '\\u0e01-\\u0e3a\\u0e40-\\u0e4e\\u0e81-\\u0edf\\u1000-\\u109f\\u1780-\\u17d3\\u3005\\u3041-\\u3096\\u30fc\\u3400-\\u9fff';
 // A Ukrainian apostrophe is part of its word. Any other ends one.
 const WORD = `[${LETTER}]+(?:'[яюєї][${LETTER}]*)?|[\\u3131-\\u318e]+|[\\ud840-\\ud8bf][\\udc00-\\udfff]`;
 

@@ -1,0 +1,53 @@
+import { showDate } from '@jobsite/shared/i18n';
+import { presentResult, type FoundEntry, type Query } from '@jobsite/shared/search';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useFormat } from '../../hooks/useFormat';
+import { lookStyles } from '../../hooks/useLook';
+import { useText } from '../../hooks/useText';
+import { GAP, TOUCH } from '../../theme';
+import { GlyphDisc, Tap, Txt } from '../base';
+import { MarkedWords } from './MarkedWords';
+import { badgeOf } from './result-badges';
+
+interface FoundRowProps {
+  entry: FoundEntry;
+  query: Query;
+  onOpen: (entry: FoundEntry) => void;
+}
+
+export const FoundRow = memo(function FoundRow({ entry, query, onOpen }: FoundRowProps): ReactElement {
+  const t = useText();
+  const { locale } = useFormat();
+  const styles = useStyles();
+  const { title, subtitle, snippet } = presentResult(entry, query, t);
+
+  return (
+    <Tap testID={`result-${entry.type}-btn`} style={styles.row} onPress={() => onOpen(entry)}>
+      <GlyphDisc {...badgeOf(entry)} />
+      <View style={styles.words}>
+        <MarkedWords kind="label" tone="blue" numberOfLines={3} testID="result-title-text" pieces={title} />
+        <MarkedWords kind="tag" tone="secondary" testID="result-subtitle-text" pieces={subtitle} />
+        <MarkedWords kind="caption" tone="secondary" numberOfLines={2} testID="result-snippet-text" pieces={snippet} />
+        {!!entry.date && (
+          <Txt kind="caption" tone="hint">
+            {showDate(entry.date, locale)}
+          </Txt>
+        )}
+      </View>
+    </Tap>
+  );
+});
+
+const useStyles = lookStyles(({ card }) => ({
+  row: {
+    ...card,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP.md,
+    minHeight: TOUCH.main,
+    paddingVertical: 10,
+    paddingHorizontal: 14,
+  },
+  words: { flex: 1, gap: 2 },
+}));

@@ -1,0 +1,27 @@
+import type { MessageKey } from '@jobsite/shared/i18n';
+import type { FoundEntry } from '@jobsite/shared/search';
+import { findTool, type ToolId } from '@jobsite/shared/tools';
+import type { ResultType } from '@jobsite/shared/types';
+import { GROUP_BADGES, TOOL_GLYPHS, type Accent, type GlyphName } from '../../theme';
+
+/** Each type's name, and the tool whose icon it wears. */
+export const RESULT_LOOKS: Record<ResultType, { name: MessageKey; tool: ToolId }> = {
+  tool: { name: 'search.tools', tool: 'tools' },
+  encyclopedia: { name: 'toolName.encyclopedia', tool: 'encyclopedia' },
+  reference: { name: 'toolGroup.reference', tool: 'screws' },
+  glossary: { name: 'toolName.glossary', tool: 'glossary' },
+  guide: { name: 'toolName.guides', tool: 'guides' },
+  checklist: { name: 'toolName.checklists', tool: 'checklists' },
+  report: { name: 'toolName.reports', tool: 'reports' },
+  plan: { name: 'toolName.plans', tool: 'plans' },
+  measurement: { name: 'toolName.measurements', tool: 'measurements' },
+  calculation: { name: 'search.calculations', tool: 'slab' },
+  shift: { name: 'toolName.timesheet', tool: 'timesheet' },
+};
+
+/** The icon of the tool that an entry is, belongs to or was made with. */
+export function badgeOf({ type, id, category, label }: FoundEntry): { name: GlyphName; accent: Accent } {
+  const own = type === 'tool' ? id : (category ?? label?.replace('toolName.', ''));
+  const tool = findTool(own ?? '') ?? findTool(RESULT_LOOKS[type].tool);
+  return { name: TOOL_GLYPHS[tool?.id ?? 'tools'], accent: GROUP_BADGES[tool?.group ?? 'reference'].accent };
+}
