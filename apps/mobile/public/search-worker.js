@@ -1,45 +1,42 @@
-// The search index of the browser build: SQLite on a file in the origin's private storage. One request at a time.
+// The search index of the browser build: SQLite in memory, one request at a time. Whenever writing pauses, the page is
+// sent a copy of the whole database to keep, so a reload in the middle of a write cannot tear it.
 import loadSqlite from './vendor/sqlite/index.mjs';
 
-const FILE = '/search.db';
-/** After a reload, the page before it holds the file for a moment. */
-const LOCK_WAIT = 1500;
+const PAUSE_BEFORE_COPY = 400;
 
-// These two need headers that a static host does not send, and are not used.
-globalThis.sqlite3ApiConfig = { disable: { vfs: { opfs: true, 'opfs-wl': true } } };
+// SQLite's own file storage is not used.
+globalThis.sqlite3ApiConfig = { disable: { vfs: { opfs: true, 'opfs-wl': true, 'opfs-sahpool': true } } };
 
-/** Resolves when this worker holds the lock, which it then keeps for as long as it lives. */
-function takeLock() {
-  return new Promise((resolve, reject) => {
-    const hold = () => new Promise(() => resolve());
-    navigator.locks.request(FILE, { signal: AbortSignal.timeout(LOCK_WAIT) }, hold).catch(reject);
-  });
+const loading = loadSqlite();
+let database;
+let copyTimer;
+
+async function open({ oo1, capi, wasm }, saved) {
+  clearTimeout(copyTimer);
+  database?.close();
+  database = new oo1.DB();
+  if (!saved) return [];
+  const bytes = new Uint8Array(await saved.arrayBuffer());
+  const flags = capi.SQLITE_DESERIALIZE_FREEONCLOSE | capi.SQLITE_DESERIALIZE_RESIZEABLE;
+  capi.sqlite3_deserialize(database, 'main', wasm.allocFromTypedArray(bytes), bytes.length, bytes.length, flags);
+  return [];
 }
 
-async function start() {
-  const sqlite = await loadSqlite();
-  // Only one tab can have the file. Another, or a window with no private storage, keeps its index in memory.
-  const pool = await takeLock()
-    .then(() => sqlite.installOpfsSAHPoolVfs({ name: 'search', initialCapacity: 3 }))
-    .catch(() => undefined);
-  let database;
-  return async ({ sql, bind, erase }) => {
-    if (erase) {
-      database?.close();
-      database = undefined;
-      await pool?.wipeFiles();
-      return [];
-    }
-    database ??= pool ? new pool.OpfsSAHPoolDb(FILE) : new sqlite.oo1.DB();
-    return database.exec({ sql, bind, rowMode: 'array', returnValue: 'resultRows' });
-  };
+function run({ capi }, sql, bind) {
+  const before = database.changes(true);
+  const rows = database.exec({ sql, bind, rowMode: 'array', returnValue: 'resultRows' });
+  const inTransaction = !capi.sqlite3_get_autocommit(database);
+  if (inTransaction || sql === 'COMMIT' || database.changes(true) !== before) {
+    clearTimeout(copyTimer);
+    const sendCopy = () => self.postMessage({ copy: new Blob([capi.sqlite3_js_db_export(database)]) });
+    if (!inTransaction) copyTimer = setTimeout(sendCopy, PAUSE_BEFORE_COPY);
+  }
+  return rows;
 }
 
-const started = start();
-
-self.onmessage = ({ data }) =>
-  started
-    .then((answer) => answer(data))
+self.onmessage = ({ data: { sql, bind, saved } }) =>
+  loading
+    .then((sqlite) => (sql ? run(sqlite, sql, bind) : open(sqlite, saved)))
     .then(
       (rows) => self.postMessage({ rows }),
       (error) => self.postMessage({ error: String(error) }),
