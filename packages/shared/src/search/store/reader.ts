@@ -18,8 +18,8 @@ const FEW = 200;
 const EVERY_ROW = [0, RESULT_TYPES.length * IDS_PER_TYPE];
 
 const MATCHING = 'words WHERE words MATCH ask.value->>0 AND words.rowid BETWEEN ask.value->>1 AND ask.value->>2';
-const COUNT = `SELECT words.rowid / ${IDS_PER_TYPE} AS type, count(*) FROM json_each(?) ask CROSS JOIN ${MATCHING}
-  GROUP BY type`;
+const COUNT = `SELECT words.rowid / ${IDS_PER_TYPE} AS place, count(*) FROM json_each(?) ask CROSS JOIN ${MATCHING}
+  GROUP BY place`;
 const RANK = `SELECT CASE WHEN ask.value->>3
   THEN (SELECT json_group_array(id) FROM (SELECT rowid AS id FROM ${MATCHING} ORDER BY bm25(words, 8, 4, 1)))
   ELSE (SELECT json_group_array(id) FROM (SELECT rowid AS id FROM ${MATCHING} ORDER BY rowid LIMIT CAST(? AS INTEGER)))
