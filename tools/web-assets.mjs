@@ -4,8 +4,7 @@ import { join } from 'node:path';
 import { APP, ROOT } from './workspace.mjs';
 
 const VENDOR = {
-  'sqlite/index.mjs': '@sqlite.org/sqlite-wasm/dist/index.mjs',
-  'sqlite/sqlite3.wasm': '@sqlite.org/sqlite-wasm/dist/sqlite3.wasm',
+  sqlite: '@sqlite.org/sqlite-wasm/dist',
   'pdfjs/pdf.min.mjs': 'pdfjs-dist/legacy/build/pdf.min.mjs',
   'pdfjs/pdf.worker.min.mjs': 'pdfjs-dist/legacy/build/pdf.worker.min.mjs',
   'pdfjs/cmaps': 'pdfjs-dist/cmaps',

@@ -14,6 +14,7 @@ import { openFileStore } from './storage/file-store';
 import { openKeyValues } from './storage/key-values';
 import { keepHouse } from './stores/housekeeping';
 import { installRuntime } from './stores/runtime';
+import { startSearchSoon } from './stores/search-store';
 import { loadSettings } from './stores/settings-store';
 
 installRuntime({
@@ -30,6 +31,7 @@ const starting = Promise.all([loadSettings(), fontsTried]);
 
 function StartedApp(): ReactElement {
   const { rightToLeft } = useLook();
+  useEffect(startSearchSoon, []);
   // If it fails, it is tried again at the next start.
   useEffect(() => void keepHouse().catch(() => undefined), []);
   return (

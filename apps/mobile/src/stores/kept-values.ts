@@ -1,27 +1,19 @@
-import { putRecord, removeRecord } from '@jobsite/shared/records';
+import { slotIn, type KeptSlot } from '@jobsite/shared/records';
 import type { KeptValue, RecordKind } from '@jobsite/shared/types';
-import * as v from 'valibot';
+import type { GenericSchema } from 'valibot';
 import { storeOf } from './runtime';
-import { saveChanges } from './saving';
+import { tryWriting } from './saving';
 
-export interface KeptSlot<T> {
-  /** Null if there is none, or it has another shape. */
-  read(): Promise<T | null>;
-  write(value: T): Promise<boolean>;
-  clear(): Promise<boolean>;
-}
-
-/** One value among `DRAFTS` or `PHONE_VALUES`. */
-export function keptSlot<T>(kind: RecordKind<KeptValue>, id: string, schema: v.GenericSchema<unknown, T>): KeptSlot<T> {
+/** A slot whose writes tell the person if they fail. It can be made before the app has started. */
+export function keptSlot<T>(
+  kind: RecordKind<KeptValue>,
+  id: string,
+  schema: GenericSchema<unknown, T>,
+): KeptSlot<T, boolean> {
+  const slot = (): KeptSlot<T> => slotIn(storeOf(kind), kind, id, schema);
   return {
-    async read() {
-      const kept = await storeOf(kind)
-        .get(kind, id)
-        .catch(() => null);
-      const parsed = v.safeParse(schema, kept?.value);
-      return parsed.success ? parsed.output : null;
-    },
-    write: (value) => saveChanges(putRecord(kind, { id, value })),
-    clear: () => saveChanges(removeRecord(kind, { id, value: null })),
+    read: () => slot().read(),
+    write: (value) => tryWriting(() => slot().write(value)),
+    clear: () => tryWriting(() => slot().clear()),
   };
 }

@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 import { createTurns, type MicLevel, type Unsubscribe } from '../ports';
-import type { RecordStore } from '../records';
-import { createWatchdog, Instrument, phoneValue, type PhoneValue, type TakenReading } from '../sensing';
+import { slotIn, type KeptSlot, type RecordStore } from '../records';
+import { createWatchdog, Instrument, type TakenReading } from '../sensing';
+import { PHONE_VALUES } from '../types';
 import type { SensorProblem } from '../types';
 import { shownLevel, type SoundLevels } from './levels';
 import { SoundGauge } from './sound-gauge';
@@ -20,7 +21,7 @@ export interface NoiseState {
 }
 
 export class NoiseMeter extends Instrument<NoiseState> {
-  private readonly keptOffset: PhoneValue<number>;
+  private readonly keptOffset: KeptSlot<number>;
   private readonly watchdog = createWatchdog(() => this.stop('silent'));
   private readonly inTurn = createTurns();
   private readonly offsetLoaded: Promise<void>;
@@ -34,7 +35,7 @@ export class NoiseMeter extends Instrument<NoiseState> {
     store: RecordStore,
   ) {
     super({ phase: 'stopped', levels: null, offsetDb: 0, problem: null });
-    this.keptOffset = phoneValue(store, 'noise.offset', offsetSchema);
+    this.keptOffset = slotIn(store, PHONE_VALUES, 'noise.offset', offsetSchema);
     this.offsetLoaded = this.inTurn(async () => this.update({ offsetDb: (await this.keptOffset.read()) ?? 0 }));
   }
 

@@ -3,3 +3,4 @@ export { RECORD_FORMAT } from './record-format';
 export * from './record-store';
 export * from './save-failure';
 export * from './sweep-files';
+export * from './kept-value';

@@ -1,3 +1,2 @@
 export * from './instrument';
-export * from './phone-value';
 export * from './watchdog';

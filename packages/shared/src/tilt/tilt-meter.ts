@@ -1,6 +1,6 @@
 import { createListeners, type MotionSample, type MotionSource, type Unsubscribe } from '../ports';
-import type { RecordStore } from '../records';
-import { createWatchdog, Instrument, type PhoneValue, type TakenReading } from '../sensing';
+import type { KeptSlot, RecordStore } from '../records';
+import { createWatchdog, Instrument, type TakenReading } from '../sensing';
 import type { SensorProblem, UpVector } from '../types';
 import { isTrue, TILT_RULES, type TiltReading, type TiltTool } from './readings';
 import { UpFilter } from './smoothing';
@@ -35,7 +35,7 @@ export class TiltMeter extends Instrument<TiltState> {
   /** Once each time the phone comes level or plumb. */
   readonly cameTrue = createListeners<void>();
 
-  private readonly kept: PhoneValue<Zeros>;
+  private readonly kept: KeptSlot<Zeros>;
   private readonly watchdog = createWatchdog(() => this.fail('silent'));
   private zeros: Zeros | undefined;
   private filter = new UpFilter();

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import type { RecordStore } from '../records';
-import { phoneValue, type PhoneValue } from '../sensing';
+import { slotIn, type KeptSlot, type RecordStore } from '../records';
+import { PHONE_VALUES } from '../types';
 import { finiteField, type UpVector } from '../types';
 import type { TiltTool } from './readings';
 import { STANCES, type Stance } from './stance';
@@ -21,7 +21,8 @@ const zerosSchema = v.record(
  * Each tool has its own, so that zeroing the slope tool on a roof cannot bend the level.
  * The protractor's is the first line of one job, and is not kept.
  */
-export function keptZeros(store: RecordStore, tool: TiltTool): PhoneValue<Zeros> {
-  if (tool === 'protractor') return { read: async () => null, write: async () => undefined };
-  return phoneValue(store, `zeros.${tool}`, zerosSchema);
+export function keptZeros(store: RecordStore, tool: TiltTool): KeptSlot<Zeros> {
+  if (tool === 'protractor')
+    return { read: async () => null, write: async () => undefined, clear: async () => undefined };
+  return slotIn(store, PHONE_VALUES, `zeros.${tool}`, zerosSchema);
 }

@@ -2,6 +2,7 @@ import { MEASUREMENTS, type SavedMeasurement } from '@jobsite/shared/types';
 import { useRef, useState, type ReactElement } from 'react';
 import type { View } from 'react-native';
 import { ActionButton, GlyphButton, NoRecord, ScreenFrame } from '../../components/base';
+import { CalculatorOffers } from '../../components/measurements/CalculatorOffers';
 import { MeasurementCard } from '../../components/measurements/MeasurementCard';
 import { MeasurementNamePanel } from '../../components/measurements/MeasurementNamePanel';
 import { captureView } from '../../device/capture-view';
@@ -60,6 +61,7 @@ function MeasurementPage({ measurement }: { measurement: SavedMeasurement }): Re
         testID="measurement-attach-btn"
         onPress={() => goTo({ screen: 'Plans', params: { measurementId: id } })}
       />
+      <CalculatorOffers measurement={measurement} />
       <ActionButton
         kind="outline"
         accent="red"
