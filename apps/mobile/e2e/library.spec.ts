@@ -23,6 +23,20 @@ test('a table shows its key figures, narrows by chip, and opens a card that feed
   await expect(shown(page, 'entry-title-text')).toHaveText('#8 wood screw');
 });
 
+test('a list is searched by size or by another name, within its own section', async ({ page }) => {
+  await openApp(page, { screen: 'ReferenceTable', params: { category: 'wrenches' }, settings: {} });
+  await shown(page, 'library-filter-input').fill('m10');
+  await expect(rows(page)).toHaveText([/Wrench for M10 bolt.*16 mm.*17 mm/]);
+  await shown(page, 'shelf-inchWrench-btn').click();
+  await shown(page, 'show-all-btn').click();
+  await expect(shown(page, 'library-filter-input')).toHaveValue('');
+  await expect(shown(page, 'entry-metricWrench-M3-btn')).toBeVisible();
+
+  await openApp(page, { screen: 'Articles', params: { kind: 'tool' } });
+  await shown(page, 'library-filter-input').fill('allen key');
+  await expect(rows(page)).toHaveText([/Hex key/]);
+});
+
 test('a star keeps an entry in Favorites until it is taken off', async ({ page }) => {
   await openEntry(page, M8);
   await shown(page, 'star-btn').click();

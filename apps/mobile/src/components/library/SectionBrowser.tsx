@@ -3,9 +3,10 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import { useLibrary } from '../../hooks/useLibrary';
+import { useMatchingIds } from '../../hooks/useMatchingIds';
 import { useText } from '../../hooks/useText';
 import { GAP } from '../../theme';
-import { ActionButton, CardList, Choices, ScreenFrame, Vacancy } from '../base';
+import { ActionButton, CardList, Choices, FilterField, ScreenFrame, Vacancy } from '../base';
 import { EntryRow } from './EntryRow';
 import { LibraryWait } from './LibraryWait';
 import { toolOfSection } from './section-tool';
@@ -17,23 +18,33 @@ export function SectionBrowser({ type, category, testID }: LibrarySection & { te
   const t = useText();
   const format = useFormat();
   const load = useLibrary();
+  const [text, setText] = useState('');
   const [shelf, setShelf] = useState(EVERY_SHELF);
+  const matches = useMatchingIds(text, { type: type === 'tool' ? 'encyclopedia' : type, category });
   const { library } = load;
   const listing = useMemo(
     () => library && listSection(library, { type, category }, format),
     [library, type, category, format],
   );
   const entries = useMemo(() => {
-    const found = listing?.entries ?? [];
+    const found = matches?.flatMap((id) => library?.find(id) ?? []) ?? listing?.entries ?? [];
     return shelf === EVERY_SHELF ? found : found.filter((entry) => entry.shelf?.id === shelf);
-  }, [listing, shelf]);
+  }, [library, listing, matches, shelf]);
 
   const handleShowAll = (): void => {
+    setText('');
     setShelf(EVERY_SHELF);
   };
 
   return (
-    <ScreenFrame title={t(`toolName.${toolOfSection({ type, category })}`)} testID={testID} scrolls={false}>
+    <ScreenFrame
+      title={t(`toolName.${toolOfSection({ type, category })}`)}
+      testID={testID}
+      scrolls={false}
+      band={
+        <FilterField label={t('library.filter')} testID="library-filter-input" value={text} onChangeText={setText} />
+      }
+    >
       {listing && listing.shelves.length > 1 && (
         <View style={styles.shelves}>
           <Choices
