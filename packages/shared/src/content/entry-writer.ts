@@ -106,6 +106,7 @@ export class EntryWriter {
         category: table.category,
         shelf,
         title: pattern.replace(/\{\{(size|kind)\}\}/g, (_, part: 'size' | 'kind') => this.inOrder(row[part] ?? '')),
+        aliases: row.alias ? [row.alias] : [],
         figures: this.figures(row.fields),
         passages,
         source: this.source(this.inOrder(standard), [region]),

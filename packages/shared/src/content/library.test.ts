@@ -34,6 +34,12 @@ describe('the bundled library', () => {
     expect(names.filter((name, index) => names.indexOf(name) !== index)).toEqual([]);
   });
 
+  it('takes a bare metric size to mean the coarse thread', () => {
+    expect(library.entries.filter(({ aliases }) => aliases.includes('M8')).map(({ title }) => title)).toEqual([
+      'M8×1.25 metric thread',
+    ]);
+  });
+
   it('uses every label', () => {
     const shown = JSON.stringify(library.entries);
     expect(Object.values(english.labels).filter((label) => !shown.includes(`"${label}`))).toEqual([]);

@@ -40,7 +40,8 @@ export const FASTENER_TABLES: readonly CardTable[] = [
     rows: (write) =>
       METRIC_THREADS.map((thread) => ({
         size: `${thread.size}×${thread.pitchMm}`,
-        bolt: thread.series === 'coarse' ? thread.size : undefined,
+        // A bare M8 means the coarse thread, whose tap drill differs from the fine one's.
+        ...(thread.series === 'coarse' && { bolt: thread.size, alias: thread.size }),
         fields: [
           ['tapDrill', write.mm(thread.tapDrillMm)],
           ['normal', write.mm(thread.normalMm)],

@@ -15,6 +15,8 @@ export interface TableRow {
   key?: string;
   size?: string;
   kind?: string;
+  /** A shorter name that means this row and no other. */
+  alias?: string;
   /** The thread that it is about. Cards for the same one are related. */
   bolt?: string;
   origin?: Origin;
