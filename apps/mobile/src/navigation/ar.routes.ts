@@ -1,5 +1,5 @@
 import type { ArRoutes } from '@jobsite/shared/types';
+import ArMeasureScreen from '../screens/measure/ArMeasureScreen';
 import type { ScreenTable } from './routes.types';
 
-// Fill in as `Name: () => NameScreen`, and drop the Partial.
-export const AR_SCREENS: Partial<ScreenTable<keyof ArRoutes>> = {};
+export const AR_SCREENS: ScreenTable<keyof ArRoutes> = { ArMeasure: () => ArMeasureScreen };

@@ -27,6 +27,8 @@ export const EMPTY_DESK: Desk = {
 };
 
 const MOST_UNDOS = 50;
+/** Whoever closes a chain is after its area. */
+const CLOSING = { closed: true, mode: 'area' } as const;
 
 function edited(desk: Desk, change: Partial<Work>): Desk {
   return {
@@ -58,7 +60,7 @@ export function afterCommand(desk: Desk, command: MeasureCommand): Desk {
     case 'clear':
       return cleared(desk);
     case 'close':
-      return work.points.length > 2 && !work.closed && work.mode !== 'square' ? edited(desk, { closed: true }) : desk;
+      return work.points.length > 2 && !work.closed && work.mode !== 'square' ? edited(desk, CLOSING) : desk;
     case 'mode':
       if (command.mode === work.mode) return desk;
       if (desk.detached || !carriesOver(work, command.mode)) return cleared(desk, command.mode);
@@ -82,7 +84,7 @@ export function afterCommand(desk: Desk, command: MeasureCommand): Desk {
 
 export function afterPlacing(desk: Desk, target: Target, pins: PinBoard): Desk {
   const { work, moving } = desk;
-  if (moving === null && target.onPoint === 0 && work.points.length > 2) return edited(desk, { closed: true });
+  if (moving === null && target.onPoint === 0 && work.points.length > 2) return edited(desk, CLOSING);
   const point = {
     pin: pins.pin(target.p),
     errors: target.errors,

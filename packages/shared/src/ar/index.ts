@@ -1,7 +1,10 @@
+export * from './access';
 export type { AimProblem, SnapKind } from './aim/target';
 export * from './figures';
 export { flattenPoints, type FlatPoint } from './flat-shape';
 export * from './geometry';
+export * from './keeping';
+export * from './label-place';
 export * from './measurer';
 export * from './measurer.types';
 export * from './replay';
@@ -9,4 +12,5 @@ export * from './replay-session';
 export * from './tape-check';
 export type { TraceFrame, TraceLine } from './trace';
 export type { Figure } from './uncertainty';
+export * from './wording';
 export { carriesOver } from './work';

@@ -18,7 +18,7 @@ const SHORTEST_SEGMENT = 0.01;
 const REVIEW_MS = 1000;
 const REVIEW_METRES = 0.002;
 
-/** The measuring engine. It listens to a session, and leaves starting and stopping it to others. */
+/** The measuring engine. It listens to a session for life, and leaves starting and stopping it to others. */
 export function createMeasurer(session: ArSession, handHeld = session.backend !== 'practice'): Measurer {
   const changes = createListeners<void>();
   const readings = createListeners<LiveReading>();
@@ -31,6 +31,7 @@ export function createMeasurer(session: ArSession, handHeld = session.backend !=
   let guides = guidesOf(desk.work, desk.moving, desk.snapping);
   let state: MeasureState | null = null;
   let saved = false;
+  let revision = 0;
   let pressedAt = -Infinity;
   let resets: number | null = null;
   let reviewedAt = -Infinity;
@@ -46,8 +47,9 @@ export function createMeasurer(session: ArSession, handHeld = session.backend !=
     changes.emit();
   }
 
-  function update(next: Desk): void {
-    if (next.work !== desk.work || next.tape !== desk.tape) saved = false;
+  function update(next: Desk, keepsFigures = false): void {
+    if (!keepsFigures && (next.work !== desk.work || next.tape !== desk.tape)) saved = false;
+    revision++;
     desk = next;
     guides = guidesOf(desk.work, desk.moving, desk.snapping);
     pins.keepOnly(new Set([desk.work, ...desk.past].flatMap(({ points }) => points.map(({ pin }) => pin))));
@@ -66,12 +68,9 @@ export function createMeasurer(session: ArSession, handHeld = session.backend !=
   /** The tracker has thrown its map away: its anchors and its scale are gone, but the lengths are not. */
   function detach(): void {
     const outline = desk.work.points.length > 1 ? outlineOf(desk.work, desk.tape) : desk.detached;
-    const wasSaved = saved;
     pins.forget();
     viewfinder.forget(true);
-    update({ ...cleared(desk), tape: null, detached: outline });
-    saved = wasSaved;
-    announce();
+    update({ ...cleared(desk), tape: null, detached: outline }, true);
     beginTake();
   }
 
@@ -79,8 +78,8 @@ export function createMeasurer(session: ArSession, handHeld = session.backend !=
     const { last } = guides;
     if (!target || !last) return { frame, target, problem, line: null };
     const value = distance(last.p, target.p) * (desk.tape?.factor ?? 1);
-    const length = lengthFigure(value, varianceBetween(last, target), desk.tape?.share ?? UNCHECKED_SHARE);
-    return { frame, target, problem, line: { from: last.p, length } };
+    const line = lengthFigure(value, varianceBetween(last, target), desk.tape?.share ?? UNCHECKED_SHARE);
+    return { frame, target, problem, line };
   }
 
   function handleFrame(frame: ArFrame): void {
@@ -100,8 +99,8 @@ export function createMeasurer(session: ArSession, handHeld = session.backend !=
     if (spans().some((span, index) => Math.abs(span - reviewed[index]) > REVIEW_METRES)) announce();
   }
 
-  const stopFrames = session.onFrame(handleFrame);
-  const stopStatus = session.onStatus((status) => {
+  session.onFrame(handleFrame);
+  session.onStatus((status) => {
     if (status.state === 'stopped') detach();
     else if (status.state !== 'running') viewfinder.forget(false);
   });
@@ -113,6 +112,7 @@ export function createMeasurer(session: ArSession, handHeld = session.backend !=
       if (state) return state;
       const outline = desk.detached ?? outlineOf(desk.work, desk.tape);
       return (state = {
+        revision,
         outline,
         phase: desk.detached ? 'detached' : isAiming() ? 'aiming' : 'complete',
         moving: desk.moving,
@@ -164,15 +164,12 @@ export function createMeasurer(session: ArSession, handHeld = session.backend !=
 
     markSaved() {
       saved = true;
+      revision++;
       announce();
     },
 
     setColors: painter.setColors,
     trace: recorder.text,
-
-    dispose() {
-      stopFrames();
-      stopStatus();
-    },
+    hasTrace: recorder.hasTaps,
   };
 }

@@ -16,6 +16,8 @@ export type MeasureCommand =
   | { type: 'tape'; check: TapeCheck | null };
 
 export interface MeasureState {
+  /** Goes up with each edit, but not when the tracker only refines the points. */
+  revision: number;
   outline: Outline;
   /** `detached` has lost its place in the room, to a reset or a killed app. It can be saved, but not continued. */
   phase: 'aiming' | 'complete' | 'detached';
@@ -32,8 +34,8 @@ export interface LiveReading {
   frame: ArFrame;
   target: Target | null;
   problem: AimProblem | null;
-  /** The live line, from the point that it starts at to the target. */
-  line: { from: Vec3; length: Figure } | null;
+  /** The length of the live line, from the last point to the target. */
+  line: Figure | null;
 }
 
 export interface OverlayColors {
@@ -62,5 +64,5 @@ export interface Measurer {
   setColors(colors: OverlayColors): void;
   /** The session's recent taps, as JSON lines that a trace player reads. */
   trace(): string;
-  dispose(): void;
+  hasTrace(): boolean;
 }

@@ -23,6 +23,7 @@ export interface TraceRecorder {
   /** Starts the next measurement. `settings` bring a fresh engine to where this one is. */
   take(settings: MeasureCommand[]): void;
   text(): string;
+  hasTaps(): boolean;
 }
 
 /** About 40 taps at 30 frames a second. Older ones are dropped. */
@@ -83,6 +84,7 @@ export function createTraceRecorder(handHeld: boolean): TraceRecorder {
       if (takes[takes.length - 1]?.steps.length === 0) takes.pop();
       takes.push({ head: [{ type: 'take', id: `take-${++serial}`, handHeld }, ...settings], steps: [] });
     },
+    hasTaps: () => takes.some(({ steps }) => steps.some((step) => step.length > 1)),
     text: () =>
       takes
         .flatMap(({ head, steps }) => (steps.length > 0 ? [...head, ...steps.flat()] : []))

@@ -118,7 +118,8 @@ export function intendedAim(samples: readonly AimSample[], tapAt: number, range:
   const step = minus(bearingAt(path, PASSING), rest);
 
   const unrest = resting.reduce((sum, bearing) => sum + size(minus(bearing, rest)) ** 2, 0) / resting.length;
-  const variance = ((1 - moving) * unrest) / 2 + moving * (speed * TIMING) ** 2 + moving * (1 - moving) * size(step) ** 2;
+  const variance =
+    ((1 - moving) * unrest) / 2 + moving * (speed * TIMING) ** 2 + moving * (1 - moving) * size(step) ** 2;
   const slide = (from: number, by: number): number => Math.tan((from + moving * by) * DEGREE);
   return {
     origin,

@@ -61,12 +61,17 @@ function fromDepth(depth: DepthReading): Surface {
 }
 
 /** How far along the aim the surface is, from depth and planes together. */
-export function surfaceOn(aim: Aim, samples: readonly AimSample[], planes: readonly KnownPlane[]): Surface | null {
+export function surfaceOn(
+  aim: Aim,
+  samples: readonly AimSample[],
+  planes: readonly KnownPlane[],
+  noisy: boolean,
+): Surface | null {
   const crossings = crossingsOf(aim, aim.seen.hits, planes);
   const near = depthOn(samples, aim);
   const likeliest = likeliestCrossing(crossings);
   // One reading alone may be a stray.
-  if (!near || (near.count < 2 && likeliest && likeliest.outside <= MARGIN)) {
+  if (!near || (noisy && near.count < 2 && likeliest && likeliest.outside <= MARGIN)) {
     return likeliest ? fromPlane(aim, likeliest) : null;
   }
 

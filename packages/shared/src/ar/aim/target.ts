@@ -111,7 +111,7 @@ function aimDoubtOf(aim: Aim, range: number, radius: number, handHeld: boolean):
 /** Turns an aim into a point, with its snaps and its errors, or into the reason why there is none. */
 export function sight(aim: Aim, { samples, planes, handHeld }: Surroundings, guides: Guides): Sighting {
   if (guides.plumbOnly && guides.last) return sightAbove(aim, guides.last);
-  const surface = surfaceOn(aim, samples, planes);
+  const surface = surfaceOn(aim, samples, planes, handHeld);
   const magnet = magnetOn(aim, surface, guides.magnets);
   if (magnet) return { target: magnet, problem: null };
   if (!surface) return { target: null, problem: 'noSurface' };
@@ -130,5 +130,8 @@ export function sight(aim: Aim, { samples, planes, handHeld }: Surroundings, gui
     guides.snapToAlignment && guides.last && target.snap !== 'corner'
       ? alignedPoint(target.p, { normal, edge: crease?.edge ?? null }, guides.last.p, guides.beforeLast?.p, radius)
       : null;
-  return { target: aligned ? { ...target, ...aligned, aimed: target.p } : target, problem: problemWith(aim, surface, crease !== null) };
+  return {
+    target: aligned ? { ...target, ...aligned, aimed: target.p } : target,
+    problem: problemWith(aim, surface, crease !== null),
+  };
 }

@@ -64,7 +64,7 @@ export function createViewfinder(handHeld: boolean): Viewfinder {
       const latest = samples[samples.length - 1];
       if (!latest || !isWarm(latest.t)) return refused(trouble);
       let first = samples.length - 1;
-      while (first > 0 && latest.t - samples[first - 1].t <= GLANCE_MS) first--;
+      while (handHeld && first > 0 && latest.t - samples[first - 1].t <= GLANCE_MS) first--;
       latest.snapped = samples[samples.length - 2]?.snapped ?? false;
       const sighting = sight(steadyAim(latest), { samples: samples.slice(first), planes, handHeld }, guides);
       latest.snapped = Boolean(sighting.target?.snap);

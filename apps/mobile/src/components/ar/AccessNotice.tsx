@@ -1,0 +1,103 @@
+import { areaText, figuresOf, lengthText, type AccessBlock, type ArAccess } from '@jobsite/shared/ar';
+import type { MessageKey } from '@jobsite/shared/i18n';
+import type { Outline } from '@jobsite/shared/types';
+import type { ReactElement } from 'react';
+import { useFormat } from '../../hooks/useFormat';
+import { useText } from '../../hooks/useText';
+import { stepBack } from '../../stores/router';
+import type { GlyphName } from '../../theme';
+import { ActionButton, Callout, PermissionHelp, ScreenFrame, Txt, Vacancy, Waiting } from '../base';
+
+interface AccessNoticeProps {
+  phase: AccessBlock | 'checking';
+  access: ArAccess;
+  /** Work that can still be saved without a camera. */
+  unsaved: Outline | null;
+  onSave: () => void;
+  onDiscard: () => Promise<void>;
+  onPractice: () => void;
+}
+
+interface Notice {
+  icon: GlyphName;
+  body?: MessageKey;
+  remedy?: [label: MessageKey, action: 'agree' | 'install' | 'retry'];
+}
+
+const INSTALL: Notice = { icon: 'download', body: 'arAccess.installBody', remedy: ['arAccess.openStore', 'install'] };
+const RETRY: Notice['remedy'] = ['common.retry', 'retry'];
+const NOTICES: Record<Exclude<AccessBlock, 'denied'>, Notice> = {
+  unsupported: { icon: 'cube-off-outline' },
+  consent: { icon: 'shield-account-outline', body: 'arAccess.consentBody', remedy: ['arAccess.agree', 'agree'] },
+  needsInstall: INSTALL,
+  needsUpdate: INSTALL,
+  unknown: { icon: 'wifi-off', body: 'arAccess.unknownBody', remedy: RETRY },
+  cameraBusy: { icon: 'camera-lock-outline', body: 'arAccess.cameraBusyBody', remedy: RETRY },
+  failed: { icon: 'camera-off-outline', remedy: RETRY },
+};
+
+/** Says why there is no camera picture, and what to do about it. */
+export function AccessNotice({
+  phase,
+  access,
+  unsaved,
+  onSave,
+  onDiscard,
+  onPractice,
+}: AccessNoticeProps): ReactElement {
+  const t = useText();
+  const format = useFormat();
+  const main = unsaved && figuresOf(unsaved).main;
+
+  const practiceOffer = (
+    <>
+      <ActionButton
+        kind={phase === 'unsupported' ? 'filled' : 'outline'}
+        icon="cube-scan"
+        label={t('ar.practice')}
+        testID="ar-practice-btn"
+        onPress={onPractice}
+      />
+      <Txt kind="caption" tone="secondary" centered>
+        {t('ar.practiceHint')}
+      </Txt>
+    </>
+  );
+
+  const renderNotice = (): ReactElement => {
+    if (phase === 'checking') return <Waiting />;
+    if (phase === 'denied') return <PermissionHelp denied="camera">{practiceOffer}</PermissionHelp>;
+    const { icon, body, remedy } = NOTICES[phase];
+    return (
+      <Vacancy icon={icon} title={t(`arAccess.${phase}`)} text={body && t(body)} testID="ar-notice-view">
+        {remedy && <ActionButton label={t(remedy[0])} testID={`ar-${remedy[1]}-btn`} onPress={access[remedy[1]]} />}
+        {phase === 'consent' && (
+          <ActionButton kind="outline" label={t('arAccess.decline')} testID="ar-decline-btn" onPress={stepBack} />
+        )}
+        {practiceOffer}
+      </Vacancy>
+    );
+  };
+
+  return (
+    <ScreenFrame title={t('toolName.ar')} testID="ar-access-screen">
+      {main && phase !== 'checking' && (
+        <Callout
+          accent="amber"
+          testID="ar-unsaved-view"
+          text={t('ar.unsaved', { value: (main.unit === 'm' ? lengthText : areaText)(main, format).value })}
+        >
+          <ActionButton icon="content-save" label={t('common.save')} testID="ar-save-btn" onPress={onSave} />
+          <ActionButton
+            kind="plain"
+            accent="red"
+            label={t('common.discard')}
+            testID="ar-discard-btn"
+            onPress={onDiscard}
+          />
+        </Callout>
+      )}
+      {renderNotice()}
+    </ScreenFrame>
+  );
+}

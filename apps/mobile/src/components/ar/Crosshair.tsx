@@ -1,0 +1,100 @@
+import { pointName, type AimProblem } from '@jobsite/shared/ar';
+import type { Watched } from '@jobsite/shared/ar-backends';
+import { useSyncExternalStore, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, G, Path } from 'react-native-svg';
+import type { AimStatus } from '../../hooks/useAimStatus';
+import { useText } from '../../hooks/useText';
+import { CORNER, FIXED_COLORS, GAP, type GlyphName } from '../../theme';
+import { AR_COLORS, AR_WARNING } from '../../theme/ar-colors';
+import { Glyph, Txt } from '../base';
+
+interface CrosshairProps {
+  status: Watched<AimStatus>;
+  /** Said in place of what the crosshair is on: a refused tap, or a camera that has stopped. */
+  overruled: AimProblem | 'interrupted' | null;
+  /** False once no more points are taken. Trouble with the tracking is still told. */
+  aiming: boolean;
+  /** Whether the live length is shown here, because the readout shows the total. */
+  withLength: boolean;
+}
+
+export const CROSSHAIR_SIZE = 72;
+const TICKS = 'M0 -33V-13M0 13V33M-33 0H-13M13 0H33';
+
+export function Crosshair({ status, overruled, aiming, withLength }: CrosshairProps): ReactElement {
+  const t = useText();
+  const { snap, onPoint, assumed, length, ...live } = useSyncExternalStore(status.subscribe, status.get);
+  const problem = overruled ?? live.problem;
+  const color = problem ? AR_WARNING : snap ? AR_COLORS.snap : AR_COLORS.live;
+
+  const noteOf = (): [GlyphName, string] | null => {
+    if (problem) return ['alert', t(`arProblem.${problem}`)];
+    if (snap === 'point') return ['magnet', t('ar.point', { point: pointName(onPoint ?? 0) })];
+    if (snap) return ['magnet', t(`arSnap.${snap}`)];
+    return assumed ? ['dots-horizontal', t('arSnap.assumed')] : null;
+  };
+  const note = noteOf();
+
+  // The ring tells its state by shape as well as colour: broken when unsure, heavy when snapped.
+  const renderMark = (stroke: string, extra: number): ReactElement => (
+    <G stroke={stroke} fill="none" strokeLinecap="round">
+      <Circle
+        r={23}
+        strokeWidth={(snap ? 5 : 2.5) + extra}
+        strokeDasharray={problem || assumed ? '4 8.04' : undefined}
+      />
+      <Path d={TICKS} strokeWidth={2.5 + extra} />
+      <Circle r={1} strokeWidth={2 + extra} />
+    </G>
+  );
+
+  return (
+    <View style={styles.layer}>
+      <View style={styles.half} />
+      <Svg aria-hidden width={CROSSHAIR_SIZE} height={CROSSHAIR_SIZE} viewBox="-36 -36 72 72">
+        {aiming && renderMark(AR_COLORS.casing, 3)}
+        {aiming && renderMark(color, 0)}
+      </Svg>
+      <View style={styles.half} aria-live="polite">
+        {note && (
+          <View style={[styles.chip, { backgroundColor: color }]}>
+            <Glyph name={note[0]} size={20} color={FIXED_COLORS.black} />
+            <Txt kind="tag" testID="ar-hint-text" style={styles.note}>
+              {note[1]}
+            </Txt>
+          </View>
+        )}
+        {withLength && length && !problem && (
+          <View aria-hidden style={[styles.chip, styles.dark]}>
+            <Txt kind="label" tone="white" testID="ar-live-text">
+              {length.value}
+            </Txt>
+            <Txt kind="caption" tone="white">
+              {length.plusMinus}
+            </Txt>
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0, alignItems: 'center', pointerEvents: 'none' },
+  // The padding keeps the words clear of the buttons at the side.
+  half: { flex: 1, alignSelf: 'stretch', alignItems: 'center', gap: GAP.xs, paddingHorizontal: 64 },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    maxWidth: '100%',
+    paddingHorizontal: 10,
+    paddingVertical: GAP.xs,
+    borderRadius: CORNER.card,
+    borderWidth: 1.5,
+    borderColor: FIXED_COLORS.black,
+  },
+  dark: { backgroundColor: FIXED_COLORS.tray },
+  note: { flexShrink: 1, color: FIXED_COLORS.black },
+});

@@ -1,0 +1,55 @@
+import { PHONE_VALUES } from '@jobsite/shared/types';
+import { useEffect, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import * as v from 'valibot';
+import { useText } from '../../hooks/useText';
+import { keptSlot } from '../../stores/kept-values';
+import { CORNER, FIXED_COLORS, GAP } from '../../theme';
+import { GlyphButton } from '../base';
+import { Tips } from './Tips';
+
+const TAUGHT = keptSlot(PHONE_VALUES, 'ar-taught', v.boolean());
+
+/** Teaches without standing in the way: it goes when it is closed, or when the first point is placed. */
+export function FirstUse({ begun }: { begun: boolean }): ReactElement | null {
+  const t = useText();
+  const [needed, setNeeded] = useState(false);
+  const [closed, setClosed] = useState(false);
+  if (begun && !closed) setClosed(true);
+
+  useEffect(() => void TAUGHT.read().then((taught) => setNeeded(!taught)), []);
+  useEffect(() => {
+    if (needed && closed) void TAUGHT.write(true);
+  }, [needed, closed]);
+
+  if (!needed || closed) return null;
+  return (
+    <View testID="ar-tips-view" style={styles.card}>
+      <ScrollView contentContainerStyle={styles.tips}>
+        <Tips overPicture />
+      </ScrollView>
+      <GlyphButton
+        icon="close"
+        tone="white"
+        label={t('common.close')}
+        testID="ar-tips-close-btn"
+        style={styles.close}
+        onPress={() => setClosed(true)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    marginHorizontal: GAP.sm,
+    marginTop: GAP.sm,
+    borderRadius: CORNER.card,
+    overflow: 'hidden',
+    backgroundColor: FIXED_COLORS.tray,
+  },
+  tips: { paddingVertical: GAP.md, paddingStart: GAP.md },
+  close: { alignSelf: 'flex-start' },
+});

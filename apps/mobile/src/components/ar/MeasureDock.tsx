@@ -1,0 +1,116 @@
+import { pointName, type Measurer, type MeasureState } from '@jobsite/shared/ar';
+import { MEASURE_MODES } from '@jobsite/shared/types';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useLook } from '../../hooks/useLook';
+import type { MeasureActions } from '../../hooks/useMeasureActions';
+import { useText } from '../../hooks/useText';
+import { CORNER, FIXED_COLORS, GAP } from '../../theme';
+import { DockKey, Tap, ToolDock, Txt } from '../base';
+
+interface MeasureDockProps {
+  measurer: Measurer;
+  state: MeasureState;
+  actions: MeasureActions;
+  onSave: () => void;
+}
+
+/** Past this text size, three labelled keys no longer fit side by side. */
+const ROOMY_TEXT = 1.2;
+
+export function MeasureDock({ measurer, state, actions, onSave }: MeasureDockProps): ReactElement {
+  const { outline, phase, moving, canUndo } = state;
+  const t = useText();
+  const { fontScale } = useWindowDimensions();
+  const labelled = useLook().textScale * fontScale <= ROOMY_TEXT;
+  const placed = outline.points.length;
+
+  const sideKey = (label: string) => ({ 'aria-label': label, label: labelled ? label : '', style: styles.side });
+  const extending = moving === null && outline.mode === 'length' && placed > 1;
+
+  return (
+    <ToolDock>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.strip}
+        contentContainerStyle={styles.grows}
+      >
+        <View role="radiogroup" aria-label={t('ar.mode')} style={styles.modes}>
+          {MEASURE_MODES.map((mode) => (
+            <Tap
+              key={mode}
+              role="radio"
+              aria-checked={mode === outline.mode}
+              testID={`ar-mode-${mode}-btn`}
+              style={[styles.mode, mode === outline.mode && styles.chosen]}
+              onPress={() => actions.chooseMode(mode)}
+            >
+              <Txt kind="tag" tone="white" style={mode === outline.mode && styles.onChosen}>
+                {t(`arMode.${mode}`)}
+              </Txt>
+            </Tap>
+          ))}
+        </View>
+      </ScrollView>
+      <View style={styles.keys}>
+        <DockKey
+          {...sideKey(t(moving === null ? 'ar.undoPoint' : 'common.cancel'))}
+          icon={moving === null ? 'undo' : 'close'}
+          testID="ar-undo-btn"
+          disabled={!canUndo}
+          onPress={() => measurer.run({ type: 'undo' })}
+        />
+        {phase === 'aiming' ? (
+          <DockKey
+            key="place"
+            lit
+            icon="plus-circle"
+            label={extending ? t('ar.addSegment') : t('ar.place', { point: pointName(moving ?? placed) })}
+            testID="ar-place-btn"
+            style={styles.main}
+            // The web waits before it reports a press, and the engine needs the moment that the finger landed.
+            {...{ delayPressIn: 0 }}
+            onPressIn={measurer.pressIn}
+            onPress={actions.place}
+          />
+        ) : (
+          <DockKey
+            key="new"
+            icon="restart"
+            label={t('ar.startNew')}
+            testID="ar-new-btn"
+            style={styles.main}
+            onPress={actions.startNew}
+          />
+        )}
+        <DockKey
+          {...sideKey(t('common.save'))}
+          lit={phase !== 'aiming' && state.unsaved}
+          icon="content-save"
+          testID="ar-save-btn"
+          disabled={placed < 2}
+          onPress={onSave}
+        />
+      </View>
+    </ToolDock>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { width: '100%' },
+  grows: { flexGrow: 1 },
+  modes: { flexGrow: 1, flexDirection: 'row' },
+  mode: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: GAP.md,
+    borderRadius: CORNER.card,
+  },
+  chosen: { backgroundColor: FIXED_COLORS.white },
+  onChosen: { color: FIXED_COLORS.black },
+  keys: { width: '100%', flexDirection: 'row', gap: GAP.sm },
+  side: { flexGrow: 0, maxWidth: 100 },
+  main: { flex: 1 },
+});

@@ -1,0 +1,127 @@
+import type { FigureText, Headline } from '@jobsite/shared/ar';
+import type { Watched } from '@jobsite/shared/ar-backends';
+import { useSyncExternalStore, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { AimStatus } from '../../hooks/useAimStatus';
+import { lookStyles } from '../../hooks/useLook';
+import { useText } from '../../hooks/useText';
+import { stepBack } from '../../stores/router';
+import { CORNER, FIXED_COLORS, GAP } from '../../theme';
+import { AR_COLORS, AR_WARNING } from '../../theme/ar-colors';
+import { Glyph, GlyphButton, StatusTag, Txt } from '../base';
+
+interface ReadoutProps {
+  headline: Headline;
+  status: Watched<AimStatus>;
+  practice: boolean;
+  tapeChecked: boolean;
+  onOptions: () => void;
+}
+
+const MOODS = {
+  plain: { color: FIXED_COLORS.softWhite, icon: null },
+  good: { color: AR_COLORS.snap, icon: 'check-circle' },
+  warning: { color: AR_WARNING, icon: 'alert' },
+} as const;
+const READING_SIZE = 56;
+/** A bold tabular figure is about this many times as wide as it is high. */
+const DIGIT_WIDTH = 0.56;
+
+/** The band over the top of the picture: the one figure that matters now, and what to do next. */
+export function Readout({ headline, status, practice, tapeChecked, onOptions }: ReadoutProps): ReactElement {
+  const { caption, figure, remark, mood } = headline;
+  const { color, icon } = MOODS[mood];
+  const t = useText();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View style={[styles.band, { paddingTop: insets.top + GAP.xs }]}>
+      <View style={styles.titleRow}>
+        <GlyphButton icon="arrow-left" tone="white" label={t('common.back')} testID="back-btn" onPress={stepBack} />
+        <View style={styles.title}>
+          <Txt kind="label" tone="white" role="heading" testID="ar-caption-text" style={styles.shrinks}>
+            {caption}
+          </Txt>
+          {practice && (
+            <StatusTag accent="amber" icon="cube-scan" text={t('measurement.practice')} testID="ar-practice-text" />
+          )}
+          {tapeChecked && <StatusTag accent="green" text={t('arTape.checked')} testID="ar-tape-text" />}
+        </View>
+        <GlyphButton
+          icon="tune-variant"
+          tone="white"
+          label={t('ar.options')}
+          testID="ar-options-btn"
+          onPress={onOptions}
+        />
+      </View>
+      {figure === 'live' ? <LiveReading status={status} /> : <Reading figure={figure} />}
+      {remark && (
+        <View style={styles.remark} aria-live="polite">
+          {icon && <Glyph name={icon} size={22} color={color} />}
+          <Txt kind={icon ? 'label' : 'body'} centered testID="ar-remark-text" style={[styles.shrinks, { color }]}>
+            {remark}
+          </Txt>
+        </View>
+      )}
+    </View>
+  );
+}
+
+function LiveReading({ status }: { status: Watched<AimStatus> }): ReactElement {
+  return <Reading figure={useSyncExternalStore(status.subscribe, status.get).length} />;
+}
+
+function Reading({ figure }: { figure: FigureText | null }): ReactElement {
+  const styles = useStyles();
+  const { width } = useWindowDimensions();
+  const value = figure?.value ?? '– –';
+  // Feet, inches and a fraction can be twice as long as metres. The ± needs about a third of the row.
+  const fontSize = Math.min(READING_SIZE, Math.floor((0.66 * width) / (DIGIT_WIDTH * value.length)));
+
+  return (
+    <View accessible style={styles.reading}>
+      <Txt kind="reading" tone="white" testID="ar-length-text" style={{ fontSize }}>
+        {value}
+      </Txt>
+      {figure && (
+        <Txt kind="lead" testID="ar-doubt-text" style={styles.doubt}>
+          {figure.plusMinus}
+        </Txt>
+      )}
+    </View>
+  );
+}
+
+const useStyles = lookStyles(({ name }) => ({
+  band: {
+    paddingBottom: GAP.sm,
+    backgroundColor: name === 'highVisibility' ? FIXED_COLORS.black : FIXED_COLORS.veil,
+    borderBottomStartRadius: CORNER.round,
+    borderBottomEndRadius: CORNER.round,
+  },
+  titleRow: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: GAP.xs },
+  title: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: GAP.sm,
+    rowGap: 2,
+  },
+  shrinks: { flexShrink: 1 },
+  reading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'center',
+    columnGap: GAP.sm,
+    marginTop: -GAP.xs,
+    pointerEvents: 'none',
+  },
+  doubt: { color: FIXED_COLORS.signal },
+  remark: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6, paddingHorizontal: GAP.lg },
+}));

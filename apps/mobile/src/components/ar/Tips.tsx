@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useText } from '../../hooks/useText';
+import { FIXED_COLORS, GAP } from '../../theme';
+import { Glyph, Txt } from '../base';
+
+const TIPS = [
+  { icon: 'cellphone-arrow-down', text: 'ar.tipScan' },
+  { icon: 'crosshairs-gps', text: 'ar.tipAim' },
+  { icon: 'plus-minus', text: 'ar.tipDoubt' },
+] as const;
+
+/** The whole method, in three lines. */
+export function Tips({ overPicture }: { overPicture?: boolean }): ReactElement {
+  const t = useText();
+  return (
+    <View style={styles.tips}>
+      {TIPS.map(({ icon, text }) => (
+        <View key={text} style={styles.tip}>
+          <Glyph name={icon} tone="blue" color={overPicture ? FIXED_COLORS.signal : undefined} />
+          <Txt kind={overPicture ? 'caption' : 'body'} tone={overPicture ? 'white' : 'text'} style={styles.text}>
+            {t(text)}
+          </Txt>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tips: { gap: GAP.sm },
+  tip: { flexDirection: 'row', alignItems: 'center', gap: GAP.md },
+  text: { flex: 1 },
+});

@@ -1,0 +1,51 @@
+import {
+  lengthText,
+  type AimProblem,
+  type FigureText,
+  type LiveReading,
+  type Measurer,
+  type SnapKind,
+} from '@jobsite/shared/ar';
+import { createWatched, type Watched } from '@jobsite/shared/ar-backends';
+import { useEffect, useState } from 'react';
+import { buzz } from '../device/haptics';
+import { useFormat } from './useFormat';
+
+/** What the crosshair shows, in the words and steps that it is shown in. */
+export interface AimStatus {
+  problem: AimProblem | null;
+  snap: SnapKind | null;
+  onPoint: number | null;
+  assumed: boolean;
+  length: FigureText | null;
+}
+
+const AT_FIRST: AimStatus = { problem: 'starting', snap: null, onPoint: null, assumed: false, length: null };
+/** Digits that change faster than this cannot be read. */
+const READING_MS = 100;
+const SNAP_BUZZ_MS = 400;
+
+/** Thins the engine's frames out to what a person would see change. Only the parts that show it subscribe. */
+export function useAimStatus(measurer: Measurer): Watched<AimStatus> {
+  const format = useFormat();
+  const [status] = useState(() => createWatched(AT_FIRST));
+
+  useEffect(() => {
+    let shownAt = -Infinity;
+    let buzzedAt = -Infinity;
+    return measurer.onLive(({ frame: { t }, target, problem, line }: LiveReading) => {
+      const snap = target?.snap ?? null;
+      const snapChanged = snap !== status.get().snap;
+      if (!snapChanged && Math.abs(t - shownAt) < READING_MS) return;
+      shownAt = t;
+      if (snapChanged && snap && Math.abs(t - buzzedAt) > SNAP_BUZZ_MS) {
+        buzzedAt = t;
+        buzz('choice');
+      }
+      const length = line && lengthText(line, format);
+      status.set({ problem, snap, onPoint: target?.onPoint ?? null, assumed: target?.assumed ?? false, length });
+    });
+  }, [measurer, format, status]);
+
+  return status;
+}

@@ -1,0 +1,62 @@
+import {
+  createArAccess,
+  createMeasurer,
+  keepDraft,
+  type AccessState,
+  type ArAccess,
+  type Measurer,
+} from '@jobsite/shared/ar';
+import type { ArSession } from '@jobsite/shared/ports';
+import { createPracticeSession } from '@jobsite/shared/practice';
+import { DRAFTS, outlineSchema, PHONE_VALUES } from '@jobsite/shared/types';
+import { useEffect, useState, useSyncExternalStore } from 'react';
+import * as v from 'valibot';
+import { keptSlot } from '../stores/kept-values';
+import { runtime } from '../stores/runtime';
+import { AR_COLORS } from '../theme/ar-colors';
+import { useAwake } from './useAwake';
+import { useInFront } from './useInFront';
+
+/** A tracker, the engine that listens to it, and what lets it run. */
+export interface ArRig {
+  session: ArSession;
+  measurer: Measurer;
+  access: ArAccess;
+  practice: boolean;
+}
+
+function assemble(practice: boolean): ArRig {
+  const { ar } = runtime().devices;
+  const session = practice ? createPracticeSession() : ar.createSession();
+  const measurer = createMeasurer(session);
+  measurer.setColors(AR_COLORS);
+  const consent = keptSlot(PHONE_VALUES, 'ar-google-consent', v.boolean());
+  return {
+    session,
+    measurer,
+    practice,
+    access: createArAccess(session, practice ? null : ar.cameraPermission, consent),
+  };
+}
+
+/** Runs a session while the screen is in front. `practice` is read once: give the component a key to change it. */
+export function useArSession(practice: boolean): [ArRig, AccessState] {
+  const [rig] = useState(() => assemble(practice));
+  const { access, measurer } = rig;
+  const state = useSyncExternalStore(access.onChange, access.state);
+  const inFront = useInFront();
+  useAwake(state.phase === 'running');
+
+  // Each has a draft of its own, so that practising never replaces real work.
+  useEffect(
+    () => keepDraft(measurer, keptSlot(DRAFTS, practice ? 'ar-practice' : 'ar', outlineSchema)),
+    [measurer, practice],
+  );
+  useEffect(() => access.close, [access]);
+  useEffect(() => access.setInFront(inFront), [access, inFront]);
+  useEffect(() => {
+    if (state.phase === 'starting') access.start();
+  }, [access, state]);
+
+  return [rig, state];
+}

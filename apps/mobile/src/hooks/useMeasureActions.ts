@@ -1,0 +1,56 @@
+import { carriesOver, pointName, type AimProblem, type Measurer } from '@jobsite/shared/ar';
+import type { MeasureMode } from '@jobsite/shared/types';
+import { useEffect, useState } from 'react';
+import { buzz } from '../device/haptics';
+import { ask } from '../stores/messages-store';
+import { useText } from './useText';
+
+export interface MeasureActions {
+  /** Why the last tap placed nothing, for a few seconds. */
+  refusal: AimProblem | null;
+  place(): void;
+  startNew(): Promise<void>;
+  chooseMode(mode: MeasureMode): Promise<void>;
+  deletePoint(index: number): Promise<void>;
+}
+
+const REFUSAL_MS = 2500;
+
+/** The engine's commands as a person meets them: with a feel, and a question before anything is lost. */
+export function useMeasureActions(measurer: Measurer): MeasureActions {
+  const t = useText();
+  const [refused, setRefused] = useState<{ problem: AimProblem } | null>(null);
+
+  useEffect(() => {
+    if (!refused) return;
+    const timer = setTimeout(() => setRefused(null), REFUSAL_MS);
+    return () => clearTimeout(timer);
+  }, [refused]);
+
+  const mayDiscard = async (): Promise<boolean> =>
+    !measurer.state().unsaved ||
+    ask({ title: t('ar.startNewTitle'), body: t('ar.startNewBody'), confirm: t('common.discard') });
+
+  return {
+    refusal: refused?.problem ?? null,
+    place() {
+      const problem = measurer.place();
+      buzz(problem ? 'warning' : 'placed');
+      setRefused(problem && { problem });
+    },
+    async startNew() {
+      if (await mayDiscard()) measurer.run({ type: 'clear' });
+    },
+    async chooseMode(mode) {
+      const { outline, phase } = measurer.state();
+      if (mode === outline.mode) return;
+      buzz('choice');
+      if ((phase !== 'detached' && carriesOver(outline, mode)) || (await mayDiscard()))
+        measurer.run({ type: 'mode', mode });
+    },
+    async deletePoint(index) {
+      const title = t('ar.deletePointTitle', { point: pointName(index) });
+      if (await ask({ title, confirm: t('common.delete') })) measurer.run({ type: 'delete', index });
+    },
+  };
+}
