@@ -6,6 +6,16 @@ const device = new XRDevice(metaQuest3, { fovy: (65 * Math.PI) / 180 });
 device.installRuntime({ forceInstall: true });
 device.installSEM(SyntheticEnvironmentModule);
 
+// The room is drawn in software, which would starve the frames. Draw it only when the phone has moved.
+const sem = device.sem!;
+const render = sem.render.bind(sem);
+let drawnFrom = '';
+sem.render = (time) => {
+  const pose = [...device.position.vec3, ...device.quaternion.quat].join();
+  if (pose !== drawnFrom) render(time);
+  drawnFrom = pose;
+};
+
 // The emulator has no DOM overlay. This gives it a phone's: only the overlay's root shows, over the camera picture.
 const xr = navigator.xr!;
 const requestSession = xr.requestSession.bind(xr);

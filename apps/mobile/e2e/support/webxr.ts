@@ -44,6 +44,14 @@ export async function pointPhone(page: Page, eye: Vec3, target: Vec3) {
   );
 }
 
+/** Holds still for a second, and for enough frames however slowly the emulator runs. */
+export async function holdStill(page: Page) {
+  await page.evaluate(async () => {
+    const until = performance.now() + 1000;
+    for (let frames = 0; frames < 15 || performance.now() < until; frames++) await new Promise(requestAnimationFrame);
+  });
+}
+
 /** The first surface of the scan on the way from `eye` to `target`, by the emulator's geometry and none of the app's. */
 export async function surfaceTowards(page: Page, eye: Vec3, target: Vec3): Promise<Vec3> {
   const back = normalize(subtract(eye, target));

@@ -29,7 +29,7 @@ export const DETECTED_PLANES: readonly ArPlane[] = [
 ];
 
 /** A ray that grazes an edge by this much still lands on it, so that the corner of a workbench can be hit. */
-const GRAZE = 0.004;
+const GRAZE = 0.012;
 
 function covers({ corners, normal }: Face, point: Vec3): boolean {
   return corners.every((corner, i) => {
