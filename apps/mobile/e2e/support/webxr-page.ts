@@ -2,7 +2,10 @@
 import { SyntheticEnvironmentModule } from '@iwer/sem';
 import { metaQuest3, XRDevice } from 'iwer';
 
-const device = new XRDevice(metaQuest3, { fovy: (65 * Math.PI) / 180 });
+const device = new XRDevice(
+  { ...metaQuest3, userAgent: 'Mozilla/5.0 (Linux; Android 10; K) Chrome/140.0.0.0 Mobile' },
+  { fovy: (65 * Math.PI) / 180 },
+);
 device.installRuntime({ forceInstall: true });
 device.installSEM(SyntheticEnvironmentModule);
 

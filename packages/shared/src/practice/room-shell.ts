@@ -45,7 +45,7 @@ function floorCoats(): Paint[] {
       [0, 0.6].map((x) => outline(floor, [x - 0.2, -1.1, x + 0.3, -1.1, x - 0.05, 0.6, x - 0.55, 0.6])),
       0.3,
     ),
-    paint('#f2b705', [rectangle(floor, MAT.x, MAT.z)]),
+    paint('#14919b', [rectangle(floor, MAT.x, MAT.z)]),
     paint('#343b45', [rectangle(floor, grown(MAT.x, -0.05), grown(MAT.z, -0.05))]),
     paint(
       '#434c58',

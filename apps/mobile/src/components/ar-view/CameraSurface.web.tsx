@@ -35,6 +35,7 @@ function OverlayRoot({ session, children }: CameraSurfaceProps<WebXrSession>): R
           <ActionButton
             icon="camera"
             label={t('arView.showCamera')}
+            style={styles.overCrosshair}
             testID="ar-show-camera-btn"
             onPress={session.resume}
           />
@@ -47,5 +48,6 @@ function OverlayRoot({ session, children }: CameraSurfaceProps<WebXrSession>): R
 
 const styles = StyleSheet.create({
   root: { flex: 1 },
+  overCrosshair: { minHeight: 72 },
   prompt: { position: 'absolute', inset: 0, justifyContent: 'center', padding: GAP.xl, pointerEvents: 'box-none' },
 });
