@@ -98,3 +98,20 @@ test('deleting a run names the reports that link it, and unlinks it @records', a
   await expect.poll(() => storedRecords(page, 'run/')).toEqual([]);
   expect((await storedRecords(page, 'report/'))[0].checklistRunIds).toEqual([]);
 });
+
+test('templates, runs and reports are found by the words inside them @records', async ({ page }) => {
+  const records = { template: [HOIST_TEMPLATE], run: [FAILED_RUN], report: [sampleReport()] };
+  await openApp(page, { screen: 'Search', records });
+  for (const [words, title, screen] of [
+    ['spring missing', 'Chain hoist', 'run-screen'],
+    ['poured bays', 'Slab pour, east wing', 'report-screen'],
+    ['fire watch assigned', 'Hot work', 'template-screen'],
+  ]) {
+    await shown(page, 'search-input').fill(words);
+    await page.getByRole('button').filter({ hasText: title, visible: true }).first().click();
+    await expect(shown(page, screen)).toBeVisible();
+    await shown(page, 'back-btn').click();
+  }
+  await shown(page, 'search-input').fill('chain stretched');
+  await expect(page.getByRole('button').filter({ hasText: 'Chain hoist', visible: true })).toHaveCount(2);
+});

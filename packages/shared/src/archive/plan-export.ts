@@ -9,7 +9,7 @@ import {
   type OwnerStorage,
 } from './archive-format';
 
-export interface ExportPart {
+interface ExportPart {
   entries: KindedRecord[];
   fileNames: string[];
 }

@@ -104,7 +104,7 @@ function measurementCard(measurement: SavedMeasurement, { t, format }: ReportVoi
   return markup`<div class="measurement split"><div>
     <h3><bdi>${title}</bdi></h3>
     <p class="value">${summary} ${practice && markup`<small class="badge open">${practice}</small>`}</p>
-    <p class="hint">${toolName} · ${showDate(createdAt, format.locale, 'moment')}</p>
+    <p class="hint"><bdi>${toolName}</bdi> · ${showDate(createdAt, format.locale, 'moment')}</p>
     ${caveat && markup`<p class="open">${caveat}</p>`}${written(note)}
     ${figures.length > 0 && markup`<table>${figures}</table>`}
   </div>${outline && markup`<div class="sketch">${{ source: drawSketch(outline, format).svg }}</div>`}</div>`;

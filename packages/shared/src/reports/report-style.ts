@@ -11,7 +11,7 @@ export function reportStyle({ width, height, margin }: Paper): string {
 body { margin: 0; }
 main {
   font: 14px/21px -apple-system, Roboto, "Segoe UI", "Noto Sans", Arial, sans-serif;
-  color: #262626; overflow-wrap: anywhere; text-rendering: geometricPrecision; orphans: 2; widows: 2;
+  padding: 0 1px; color: #262626; overflow-wrap: anywhere; text-rendering: geometricPrecision; orphans: 2; widows: 2;
 }
 h1, h2, h3, p, figure { margin: 0; }
 h1 { font-size: 27px; line-height: 36px; }
@@ -42,6 +42,7 @@ table { width: 100%; margin-top: 6px; border-spacing: 0; font: inherit; color: i
 td { padding: 4px 0; border-top: 1px solid #d9d9d9; vertical-align: top; text-align: start; }
 td + td { padding-inline-start: 16px; text-align: end; font-weight: 700; white-space: nowrap; }
 td img { display: block; height: 150px; max-width: 100%; margin: 4px 0; object-fit: contain; }
+td .written, .measurement .written { width: fit-content; }
 td .written { color: #434343; border-inline-start: 3px solid #bfbfbf; padding-inline-start: 8px; margin-top: 2px; }
 `;
 }

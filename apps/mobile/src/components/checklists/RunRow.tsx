@@ -16,7 +16,7 @@ export const VERDICT_ACCENTS: Record<RunVerdict, Accent> = {
 };
 
 export function runSubtitle(run: CheckRun, locale: string): string {
-  return [run.job.trim(), showDate(momentOfRun(run), locale, 'moment')].filter(Boolean).join(' · ');
+  return [run.job.trim(), showDate(momentOfRun(run), locale, 'moment')].filter(Boolean).join('\n');
 }
 
 export function RunRow({ run, trailing }: { run: CheckRun; trailing?: ReactElement }): ReactElement {

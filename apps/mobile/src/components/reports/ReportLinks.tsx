@@ -29,7 +29,7 @@ export function ReportLinks({ editor, report }: { editor: ReportEditor; report: 
         describe={(measurement) => {
           const { title, summary, practice } = describeMeasurement(measurement, format, t);
           const taken = showDate(measurement.createdAt, format.locale, 'moment');
-          return { label: title, hint: [summary, practice, taken].filter(Boolean).join(' · ') };
+          return { label: title, hint: [summary, practice, taken].filter(Boolean).join('\n') };
         }}
         renderRow={(measurement, unlinkButton) => (
           <MeasurementRow

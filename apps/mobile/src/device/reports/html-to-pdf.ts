@@ -1,6 +1,6 @@
 import type { Paper } from '@jobsite/shared/reports';
-import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
+import { dropCached, readCached } from '../../storage/cache';
 
 /** The system's web view lays the document out, and takes the PDF's title from it. */
 export async function htmlToPdf(html: string, { width, height, margin }: Paper): Promise<Uint8Array> {
@@ -13,10 +13,9 @@ export async function htmlToPdf(html: string, { width, height, margin }: Paper):
     // Otherwise Android applies the phone's font size to the page.
     textZoom: 100,
   });
-  const printed = new File(uri);
   try {
-    return await printed.bytes();
+    return await readCached(uri);
   } finally {
-    printed.delete();
+    dropCached(uri);
   }
 }

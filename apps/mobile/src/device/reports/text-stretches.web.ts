@@ -2,6 +2,11 @@ import type { TextStretch } from '@jobsite/shared/reports';
 
 const INVISIBLE = /^[\p{Cc}\p{Cf}]+$/u;
 
+/** Readers misplace a code that stands for a letter and its marks together, and reverse Arabic ones singly. */
+function codePointsAsSeen(character: string): string[] {
+  return /\p{Script=Arabic}/u.test(character) ? [...character].reverse() : [...character];
+}
+
 /** Where the browser has put each line of each text under `root`, in CSS pixels. */
 export function findTextStretches(root: Element): TextStretch[] {
   const segmenter = new Intl.Segmenter();
@@ -26,7 +31,7 @@ export function findTextStretches(root: Element): TextStretch[] {
       // A PDF holds right-to-left text in the order in which it is seen.
       line.sort((a, b) => a.box.left - b.box.left);
       const { x, y, height } = line[0].box;
-      const characters = line.map(({ character }) => character);
+      const characters = line.flatMap(({ character }) => codePointsAsSeen(character));
       stretches.push({ characters, x, y, height, width: line[line.length - 1].box.right - x });
     }
   }

@@ -29,7 +29,7 @@ export default function SiteReportsScreen(): ReactElement {
       <RowLink
         icon="file-document"
         title={report.title.trim() || t('report.new')}
-        subtitle={[report.job, report.date && showDate(report.date, locale)].filter(Boolean).join(' · ')}
+        subtitle={[report.job, report.date && showDate(report.date, locale)].filter(Boolean).join('\n')}
         testID="report-btn"
         onPress={() => goTo({ screen: 'ReportForm', params: isNew ? {} : { id: report.id } })}
       >
