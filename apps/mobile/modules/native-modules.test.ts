@@ -9,8 +9,13 @@ import { describe, expect, test } from 'vitest';
 
 const require = createRequire(import.meta.url);
 const PLATFORMS = {
-  apple: { folder: 'ios', ending: '.swift', grammar: require('tree-sitter-swift') },
-  android: { folder: 'android', ending: '.kt', grammar: require('@tree-sitter-grammars/tree-sitter-kotlin') },
+  apple: { folder: 'ios', ending: '.swift', lacks: 'Android only', grammar: require('tree-sitter-swift') },
+  android: {
+    folder: 'android',
+    ending: '.kt',
+    lacks: 'iOS only',
+    grammar: require('@tree-sitter-grammars/tree-sitter-kotlin'),
+  },
 };
 type Platform = keyof typeof PLATFORMS;
 
@@ -72,7 +77,7 @@ function nativeSurface(platform: Platform, sources: string[]): Surface {
 }
 
 /** From `declare class … extends NativeModule<…Events>`, the types named `…Events` and `…Props`, and the `require…` calls. */
-function typedSurface(source: string): Surface {
+function typedSurface(platform: Platform, source: string): Surface {
   const file = ts.createSourceFile('index.ts', source, ts.ScriptTarget.Latest, true);
   const membersOf = (ending: string) =>
     file.statements.flatMap((statement) => {
@@ -82,7 +87,9 @@ function typedSurface(source: string): Surface {
     });
   const methods = file.statements
     .filter(ts.isClassDeclaration)
-    .flatMap(({ members }) => members.filter(ts.isMethodDeclaration));
+    .flatMap(({ members }) => members.filter(ts.isMethodDeclaration))
+    // An optional method belongs to one platform, which its comment names.
+    .filter((method) => !(method.questionToken && method.getFullText().includes(PLATFORMS[platform].lacks)));
   return {
     name: [
       ...new Set([...source.matchAll(/require(?:Optional)?Native\w+(?:<.*>)?\('(\w+)'/g)].map((match) => match[1])),
@@ -107,7 +114,7 @@ interface Linked {
 }
 
 function autolink(platform: Platform): Linked[] {
-  const program = require.resolve('expo-modules-autolinking/bin/expo-modules-autolinking.js');
+  const program = require.resolve('expo/bin/autolinking');
   const options = { cwd: join(__dirname, '..'), encoding: 'utf8' } as const;
   return JSON.parse(execFileSync(process.execPath, [program, 'resolve', '-p', platform, '--json'], options)).modules;
 }
@@ -152,7 +159,7 @@ describe.each(['apple', 'android'] as const)('%s', (platform) => {
 
     test('its name, functions, events, views and props are those of its TypeScript', () => {
       const typed = existsSync(join(__dirname, module, 'index.ts')) ? read(module, 'index.ts') : '';
-      expect(nativeSurface(platform, sources)).toEqual(typedSurface(typed));
+      expect(nativeSurface(platform, sources)).toEqual(typedSurface(platform, typed));
     });
 
     test('it sends each event that it declares, and no other', () => {

@@ -22,7 +22,7 @@ export async function pageScript(file: string): Promise<string> {
   return bundles.get(file)!;
 }
 
-export function roomScan(room: string): string {
+function roomScan(room: string): string {
   return readFileSync(join(dirname(require.resolve('@iwer/sem')), '../../captures', `${room}.json`), 'utf8');
 }
 
