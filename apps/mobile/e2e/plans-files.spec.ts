@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { LANGUAGES } from '../../../packages/shared/src/i18n/languages';
+import { LANGUAGE_NAMES } from '../../../packages/shared/src/i18n/languages';
 import { coloursIn, editorOn, expectNear, fakePlanPdf, importFile, paperDrawn } from './support/plans';
 import { expect, openApp, shown, storedRecords, test } from './support/test';
 
@@ -105,7 +105,7 @@ test('a label in all 24 languages fits its box, and is exported as it is shown @
   await importFile(page, await fakePlanPdf([{ size: [600, 700] }]));
   await paperDrawn(page);
   const editor = editorOn(page);
-  const names = Object.values(LANGUAGES).map(({ name }) => name);
+  const names = Object.values(LANGUAGE_NAMES);
   await editor.write(`⅜″ ${names.join(' ')}`, [300, 300]);
   const label = shown(page, 'plan-label-text');
   await expect(label).toHaveText(`⅜″ ${names.join(' ')}`);

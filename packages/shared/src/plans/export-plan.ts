@@ -20,7 +20,7 @@ export async function exportPlanPdf({ plan, layers, marks }: MarkedPlan, means: 
   const figures = plan.pages.map((page, index) =>
     shownMarks(layers, marks, index + 1).map((mark) => figureOf(mark, page, means.wording)),
   );
-  const { drawIntoPdf } = await import('./pdf-marks');
+  const { drawIntoPdf } = await import('./pdf');
   return drawIntoPdf(await means.files.read(plan.file), figures, means.paintLabel);
 }
 

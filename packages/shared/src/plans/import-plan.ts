@@ -52,7 +52,7 @@ export async function importPlan(
   refuseIfLarge(bytes.length);
   const sourceType = kindOf(bytes);
 
-  const { inspectPdf, pdfOfPhoto } = await import('./pdf-pages');
+  const { inspectPdf, pdfOfPhoto } = await import('./pdf');
   const pdf = sourceType === 'pdf' ? bytes : await source.readAsPhoto().then(pdfOfPhoto).catch(refuseAsDamaged);
   const pages = await inspectPdf(pdf).catch(refuseAsDamaged);
   const thumbnail = await paintPage(pdf, 1, pixelsFor(pages[0], THUMBNAIL_PIXELS)).catch(refuseAsDamaged);

@@ -18,5 +18,5 @@ export * from './viewport';
 export * from './wording';
 
 export async function loadCropper(pdf: Uint8Array): Promise<PageCropper> {
-  return (await import('./pdf-pages')).openCropper(pdf);
+  return (await import('./pdf')).openCropper(pdf);
 }

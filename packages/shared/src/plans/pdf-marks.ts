@@ -1,4 +1,3 @@
-// pdf-lib is large: reach this module only through import().
 import {
   concatTransformationMatrix,
   LineCapStyle,

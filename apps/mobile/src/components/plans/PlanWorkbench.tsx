@@ -22,7 +22,7 @@ interface PlanWorkbenchProps {
   brought: SavedMeasurement | null;
 }
 
-export function PlanWorkbench({ session, brought }: PlanWorkbenchProps): ReactElement {
+export default function PlanWorkbench({ session, brought }: PlanWorkbenchProps): ReactElement {
   const t = useText();
   const format = useFormat();
   const { plan, layers, marks, page } = useStore(session.store);

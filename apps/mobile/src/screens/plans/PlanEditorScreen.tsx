@@ -1,14 +1,16 @@
 import { MEASUREMENTS } from '@jobsite/shared/types';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactElement } from 'react';
+import { lazy, Suspense, useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { NoRecord, ScreenFrame } from '../../components/base';
-import { PlanWorkbench } from '../../components/plans/PlanWorkbench';
 import { usePlanSession } from '../../hooks/usePlanSession';
 import { useRecord } from '../../hooks/useRecords';
 import { useText } from '../../hooks/useText';
 import type { RouteProps } from '../../stores/router';
 import { EDITOR_COLORS } from '../../theme/plan-editor';
+
+// Keeps the gesture and animation libraries out of what a browser loads at start-up.
+const PlanWorkbench = lazy(() => import('../../components/plans/PlanWorkbench'));
 
 export default function PlanEditorScreen({ route: { params } }: RouteProps<'PlanEditor'>): ReactElement {
   const t = useText();
@@ -26,8 +28,11 @@ export default function PlanEditorScreen({ route: { params } }: RouteProps<'Plan
       </ScreenFrame>
     );
   }
-  if (!session || brought === undefined) return <View style={styles.opening} />;
-  return <PlanWorkbench session={session} brought={brought} />;
+  return (
+    <View style={styles.ground}>
+      <Suspense>{session && brought !== undefined && <PlanWorkbench session={session} brought={brought} />}</Suspense>
+    </View>
+  );
 }
 
-const styles = StyleSheet.create({ opening: { flex: 1, backgroundColor: EDITOR_COLORS.canvas } });
+const styles = StyleSheet.create({ ground: { flex: 1, backgroundColor: EDITOR_COLORS.canvas } });
