@@ -43,7 +43,7 @@ test('a plan has a thumbnail, and is renamed and deleted @plans', async ({ page 
   await paperDrawn(page);
   await editorOn(page).use('line', [50, 50], [300, 50]);
   await shown(page, 'back-btn').click();
-  await expect(shown(page, 'plan-btn')).toContainText(/Ground floor.*2 pages/);
+  await expect(shown(page, 'plan-btn')).toContainText(/Ground floor\s*2 pages/);
   await expect(shown(page, 'plan-btn').locator('img')).toHaveJSProperty('naturalWidth', 320);
 
   await shown(page, 'plan-options-btn').click();

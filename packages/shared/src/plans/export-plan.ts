@@ -2,6 +2,7 @@ import type { FileStore } from '../ports';
 import { figureOf, type LabelWording } from './figure';
 import { pixelsFor } from './import-plan';
 import { shownMarks } from './layers';
+import { drawIntoPdf } from './pdf-marks';
 import type { MarkedPlan } from './plan-records';
 import type { LabelPainter, PagePainter } from './ports';
 
@@ -20,7 +21,6 @@ export async function exportPlanPdf({ plan, layers, marks }: MarkedPlan, means: 
   const figures = plan.pages.map((page, index) =>
     shownMarks(layers, marks, index + 1).map((mark) => figureOf(mark, page, means.wording)),
   );
-  const { drawIntoPdf } = await import('./pdf');
   return drawIntoPdf(await means.files.read(plan.file), figures, means.paintLabel);
 }
 

@@ -2,6 +2,7 @@ import { putRecord } from '../records';
 import { PLAN_LAYERS, PLANS, type Plan } from '../types';
 import type { Extent } from './geometry';
 import { ImportRefusal, MAX_PLAN_MEGABYTES } from './import-refusal';
+import { inspectPdf, pdfOfPhoto } from './pdf-pages';
 import { instantNow, newLayer, removePlanFiles, type PlanStorage } from './plan-records';
 import type { PagePainter } from './ports';
 import { MAX_PLAN_NAME_LENGTH } from './strokes';
@@ -52,7 +53,6 @@ export async function importPlan(
   refuseIfLarge(bytes.length);
   const sourceType = kindOf(bytes);
 
-  const { inspectPdf, pdfOfPhoto } = await import('./pdf');
   const pdf = sourceType === 'pdf' ? bytes : await source.readAsPhoto().then(pdfOfPhoto).catch(refuseAsDamaged);
   const pages = await inspectPdf(pdf).catch(refuseAsDamaged);
   const thumbnail = await paintPage(pdf, 1, pixelsFor(pages[0], THUMBNAIL_PIXELS)).catch(refuseAsDamaged);

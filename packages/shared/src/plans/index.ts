@@ -1,5 +1,3 @@
-import type { PageCropper } from './pdf-pages';
-
 export * from './export-plan';
 export * from './figure';
 export * from './geometry';
@@ -16,7 +14,4 @@ export * from './strokes';
 export * from './touch-tracker';
 export * from './viewport';
 export * from './wording';
-
-export async function loadCropper(pdf: Uint8Array): Promise<PageCropper> {
-  return (await import('./pdf')).openCropper(pdf);
-}
+export { openCropper } from './pdf-pages';

@@ -1,25 +1,8 @@
-import {
-  concatTransformationMatrix,
-  LineCapStyle,
-  LineJoinStyle,
-  popGraphicsState,
-  pushGraphicsState,
-  rgb,
-  setLineJoin,
-  StandardFonts,
-  type PDFImage,
-  type PDFPage,
-  type RGB,
-} from '@cantoo/pdf-lib';
+import type { PDFImage, PDFPage, RGB } from '@cantoo/pdf-lib';
 import type { MarkFigure } from './figure';
 import { baselineOf, LABEL_INK, LABEL_PAPER, pictureOfLabel, type PlanLabel } from './label';
 import { openPdf, shownPage } from './pdf-pages';
 import type { LabelPainter } from './ports';
-
-function colorOf(hex: string): RGB {
-  const [red, green, blue] = [1, 3, 5].map((start) => parseInt(hex.slice(start, start + 2), 16) / 255);
-  return rgb(red, green, blue);
-}
 
 /** Draws figures into the content of their pages, as vectors. `figures[0]` belongs to the first page. */
 export async function drawIntoPdf(
@@ -27,14 +10,19 @@ export async function drawIntoPdf(
   figures: readonly (readonly MarkFigure[])[],
   paintLabel: LabelPainter,
 ): Promise<Uint8Array> {
+  const lib = await import('@cantoo/pdf-lib');
+  const colorOf = (hex: string): RGB => {
+    const [red, green, blue] = [1, 3, 5].map((start) => parseInt(hex.slice(start, start + 2), 16) / 255);
+    return lib.rgb(red, green, blue);
+  };
   const document = await openPdf(bytes);
-  const font = await document.embedFont(StandardFonts.Helvetica);
+  const font = await document.embedFont(lib.StandardFonts.Helvetica);
   const letters = new Set(font.getCharacterSet());
   const pictures = new Map<string, PDFImage>();
 
   async function drawLabel(page: PDFPage, label: PlanLabel, { color, lineWidth }: MarkFigure): Promise<void> {
     const box = { x: label.x, y: -label.y - label.height, width: label.width, height: label.height };
-    const lines = label.lines.map((line) => line.replace(/[\u2066-\u2069]/g, ''));
+    const lines = label.lines.map((line) => line.replace(/[\u200e\u2066-\u2069]/g, ''));
     if (lines.every((line) => [...line].every((letter) => letters.has(letter.codePointAt(0) ?? 0)))) {
       page.drawRectangle({ ...box, color: colorOf(LABEL_PAPER) });
       lines.forEach((line, index) => {
@@ -57,9 +45,9 @@ export async function drawIntoPdf(
     // From here the origin is the shown page's top left and y points up, so a page point (x, y) is at (x, −y).
     const [a, b, c, d, e, f] = shownPage(page).toPdf;
     page.pushOperators(
-      pushGraphicsState(),
-      concatTransformationMatrix(a, b, -c, -d, e, f),
-      setLineJoin(LineJoinStyle.Round),
+      lib.pushGraphicsState(),
+      lib.concatTransformationMatrix(a, b, -c, -d, e, f),
+      lib.setLineJoin(lib.LineJoinStyle.Round),
     );
     for (const figure of figures[index]) {
       if (figure.lines.length > 0) {
@@ -68,13 +56,13 @@ export async function drawIntoPdf(
           y: 0,
           borderColor: colorOf(figure.color),
           borderWidth: figure.lineWidth,
-          borderLineCap: LineCapStyle.Round,
+          borderLineCap: lib.LineCapStyle.Round,
         });
       }
     }
     // Over all the ink, as on the screen.
     for (const figure of figures[index]) if (figure.label) await drawLabel(page, figure.label, figure);
-    page.pushOperators(popGraphicsState());
+    page.pushOperators(lib.popGraphicsState());
   }
   return document.save({ updateFieldAppearances: false });
 }

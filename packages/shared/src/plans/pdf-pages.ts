@@ -1,13 +1,5 @@
-import {
-  ParseSpeeds,
-  PDFArray,
-  PDFDict,
-  PDFDocument,
-  PDFName,
-  PDFObjectCopier,
-  PDFPage,
-  PDFStream,
-} from '@cantoo/pdf-lib';
+// pdf-lib is large. Any static import of it would put it among what a browser loads at start-up.
+import type { PDFDocument, PDFPage } from '@cantoo/pdf-lib';
 import { boundsOf, type Extent, type Region } from './geometry';
 import { ImportRefusal, MAX_PLAN_PAGES } from './import-refusal';
 import { createTurns } from './turns';
@@ -24,7 +16,8 @@ export interface ShownPage extends Extent {
 }
 
 /** The empty password opens a file that only restricts editing, as many issued drawings do. */
-export function openPdf(bytes: Uint8Array): Promise<PDFDocument> {
+export async function openPdf(bytes: Uint8Array): Promise<PDFDocument> {
+  const { ParseSpeeds, PDFDocument } = await import('@cantoo/pdf-lib');
   return PDFDocument.load(bytes, { password: '', updateMetadata: false, parseSpeed: ParseSpeeds.Fast });
 }
 
@@ -65,11 +58,14 @@ function isCutShort(bytes: Uint8Array): boolean {
   return !String.fromCharCode(...bytes.subarray(Math.max(0, end - END_MARKER_WITHIN), end)).includes('%%EOF');
 }
 
-function hasLostContent({ node, doc }: PDFPage): boolean {
-  if (!node.has(PDFName.Contents)) return false;
-  const contents = node.Contents();
-  const streams = contents instanceof PDFArray ? contents.asArray() : [contents];
-  return streams.some((stream) => !(doc.context.lookup(stream) instanceof PDFStream));
+async function hasLostContent(pages: PDFPage[]): Promise<boolean> {
+  const { PDFArray, PDFName, PDFStream } = await import('@cantoo/pdf-lib');
+  return pages.some(({ node, doc }) => {
+    if (!node.has(PDFName.Contents)) return false;
+    const contents = node.Contents();
+    const streams = contents instanceof PDFArray ? contents.asArray() : [contents];
+    return streams.some((stream) => !(doc.context.lookup(stream) instanceof PDFStream));
+  });
 }
 
 /** The size of each page as it is shown. */
@@ -81,13 +77,14 @@ export async function inspectPdf(bytes: Uint8Array): Promise<Extent[]> {
   const pages = document.getPages();
   if (pages.length > MAX_PLAN_PAGES) throw new ImportRefusal('tooManyPages');
   const sizes = pages.map(shownPage).map(({ width, height }) => ({ width, height }));
-  if (sizes.length === 0 || sizes.some(({ width, height }) => !(width * height > 0)) || pages.some(hasLostContent)) {
+  if (sizes.length === 0 || sizes.some(({ width, height }) => !(width * height > 0)) || (await hasLostContent(pages))) {
     throw new ImportRefusal('damaged');
   }
   return sizes;
 }
 
 export async function pdfOfPhoto(jpeg: Uint8Array): Promise<Uint8Array> {
+  const { PDFDocument } = await import('@cantoo/pdf-lib');
   const document = await PDFDocument.create({ updateMetadata: false });
   // pdf-lib reads a JPEG from the start of its buffer, which a view need not be.
   const photo = await document.embedJpg(new Uint8Array(jpeg));
@@ -98,6 +95,7 @@ export async function pdfOfPhoto(jpeg: Uint8Array): Promise<Uint8Array> {
 
 /** Copies one page into a document of its own, keeping the drawing's own layers switched on or off as they were. */
 async function liftPage(source: PDFDocument, page: number): Promise<PDFPage> {
+  const { PDFDict, PDFDocument, PDFName, PDFObjectCopier, PDFPage } = await import('@cantoo/pdf-lib');
   const document = await PDFDocument.create({ updateMetadata: false });
   const copier = PDFObjectCopier.for(source.context, document.context);
   const original = source.getPage(page - 1).node;
@@ -113,7 +111,7 @@ async function liftPage(source: PDFDocument, page: number): Promise<PDFPage> {
 }
 
 /** Gives a one-page PDF that shows just a region of a page. */
-export type PageCropper = (page: number, region: Region) => Promise<Uint8Array>;
+type PageCropper = (page: number, region: Region) => Promise<Uint8Array>;
 
 /** For a viewer that can only fit a whole page: cropping the page is how it is made to zoom and pan. */
 export async function openCropper(bytes: Uint8Array): Promise<PageCropper> {

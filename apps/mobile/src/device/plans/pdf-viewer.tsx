@@ -1,4 +1,4 @@
-import { loadCropper } from '@jobsite/shared/plans';
+import { openCropper } from '@jobsite/shared/plans';
 import { File, Paths } from 'expo-file-system';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,7 +11,7 @@ const FIT_WIDTH = 0;
 
 /** react-native-pdf cannot be told where to look, so it is given a copy of the page that is cropped to the region. */
 export async function openPdfViewer(bytes: Uint8Array): Promise<PdfViewer> {
-  const crop = await loadCropper(bytes);
+  const crop = await openCropper(bytes);
 
   function PdfRegion({ page, region, onDrawn, onFailed }: PdfRegionProps): ReactElement | null {
     const [source, setSource] = useState<{ uri: string }>();

@@ -49,7 +49,7 @@ export default function PlanListScreen({ route }: RouteProps<'Plans'>): ReactEle
           <RowLink
             testID="plan-btn"
             title={plan.name}
-            subtitle={`${t('plans.pages', { count: plan.pages.length })} · ${showDate(plan.createdAt, locale)}`}
+            subtitle={`${t('plans.pages', { count: plan.pages.length })}\n${showDate(plan.createdAt, locale)}`}
             leading={<StoredPicture file={plan.thumbnail} resizeMode="contain" aria-hidden style={styles.thumbnail} />}
             trailing={
               <GlyphButton
@@ -68,9 +68,10 @@ export default function PlanListScreen({ route }: RouteProps<'Plans'>): ReactEle
   );
 }
 
-const useStyles = lookStyles(({ colors }) => ({
+const useStyles = lookStyles(({ colors, textScale }) => ({
   thumbnail: {
-    width: 84,
+    // Large text needs the room more.
+    width: 84 / textScale,
     height: 84,
     borderWidth: 1,
     borderColor: colors.divider,
