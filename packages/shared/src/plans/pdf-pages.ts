@@ -1,8 +1,8 @@
 // pdf-lib is large. Any static import of it would put it among what a browser loads at start-up.
 import type { PDFDocument, PDFPage } from '@cantoo/pdf-lib';
+import { createTurns } from '../ports';
 import { boundsOf, type Extent, type Region } from './geometry';
 import { ImportRefusal, MAX_PLAN_PAGES } from './import-refusal';
-import { createTurns } from './turns';
 
 // A photo becomes a page as long as an A3 sheet, whatever its pixels.
 const PHOTO_PAGE_LENGTH = 1190;

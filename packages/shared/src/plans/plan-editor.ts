@@ -1,10 +1,10 @@
+import { createTurns } from '../ports';
 import { putRecord, removeRecord, type RecordChange } from '../records';
 import { PLAN_LAYERS, PLAN_MARKS, PLANS, type PlanLayer, type PlanMark, type PlanPoint } from '../types';
 import type { MarkSketch } from './figure';
 import { clamp, spanOf } from './geometry';
 import { oldestFirst, refusalOf, stacked, type EditRefusal } from './layers';
 import { instantNow, newLayer, type MarkedPlan, type PlanStorage } from './plan-records';
-import { createTurns } from './turns';
 
 export const UNDO_LIMIT = 100;
 

@@ -16,11 +16,13 @@ export function StageLayer({ sight, children }: { sight: Sight; children: ReactN
     height: region.height * zoom,
     transform: [{ translateX: region.x }, { translateY: region.y }, { scale: 1 / zoom }],
   };
-  return <View style={[stageStyles.anchored, stageStyles.kept, place]}>{children}</View>;
+  return <View style={[stageStyles.anchored, stageStyles.kept, stageStyles.sealed, place]}>{children}</View>;
 }
 
 export const stageStyles = StyleSheet.create({
   anchored: { position: 'absolute', top: 0, start: 0, transformOrigin: 'top left', pointerEvents: 'none' },
   /** A browser then keeps the pixels, and moves them without drawing them again. */
   kept: Platform.select<object>({ web: { willChange: 'transform' }, default: {} }),
+  /** And it need not look inside when the stage moves. */
+  sealed: Platform.select<object>({ web: { contain: 'strict' }, default: {} }),
 });
