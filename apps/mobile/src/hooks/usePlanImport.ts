@@ -12,7 +12,7 @@ import { addPlan } from '../stores/plan-store';
 import { useFormat } from './useFormat';
 import { useText } from './useText';
 
-export type PlanOrigin = 'files' | 'library' | 'camera';
+type PlanOrigin = 'files' | 'library' | 'camera';
 
 interface PlanImport {
   working: boolean;
