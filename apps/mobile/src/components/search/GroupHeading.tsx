@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GAP, TOUCH } from '../../theme';
+import { GAP } from '../../theme';
 import { ActionButton, Txt } from '../base';
 
 interface GroupHeadingProps {
@@ -22,6 +22,6 @@ export function GroupHeading({ title, action }: GroupHeadingProps): ReactElement
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
-  alone: { minHeight: TOUCH.least - GAP.sm },
+  alone: { paddingTop: GAP.md, paddingBottom: GAP.xs },
   title: { flexShrink: 1 },
 });

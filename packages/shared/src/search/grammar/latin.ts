@@ -17,8 +17,9 @@ const en: GrammarRules = {
     'ate ates ated ating ation ations',
     'ct cts cted cting ction ctions',
     'll lled lling llation llations',
-    'er ers re res',
-    'or ors our ours',
+    'ter ters tre tres',
+    'ber bers bre bres',
+    'lor lors lour lours',
     stacked('is iz', 'e ed ing'),
   ],
   changes: [

@@ -135,9 +135,9 @@ function joinNeighbours(terms: Term[]): void {
 function markOptional(terms: Term[], text: string, language: LanguageCode): void {
   terms.forEach((term, index) => {
     if (term.kind !== 'word') return;
-    // The s of "Ohm's" and the Turkish ending in "M8'i". The last word may be the start of a longer one.
+    // The s of "Ohm's" and the Turkish ending in "M8'i". A short query's last word may be half typed.
     const isEnding = index > 0 && term.text.length <= 3 && /^['’\u200c]$/.test(text[term.start - 1]);
-    const isLast = index === terms.length - 1 && text[term.start - 1] !== '\u200c';
+    const isLast = index === terms.length - 1 && index < 3 && text[term.start - 1] !== '\u200c';
     term.optional =
       (isEnding && !terms[index - 1].optional && (language === 'tr' || term.text === 's')) ||
       ((!isLast || /^هاي?$/.test(term.text)) && isFiller(term.text, language));

@@ -21,11 +21,13 @@ const phraseOf = ({ text, open }: Phrase): string => (open ? `"${text}"*` : `"${
 const anyOf = (expressions: string[]): string =>
   expressions.length === 1 ? expressions[0] : `(${expressions.join(' OR ')})`;
 
+export const expressionOf = (way: Phrase[]): string =>
+  way.length === 1 ? phraseOf(way[0]) : `(${way.map(phraseOf).join(' AND ')})`;
+
 function allOf(terms: Term[], waysOf: (term: Term) => Phrase[][], labelsFor: LabelFinder): string {
   const each = terms.map((term) => {
     const ways = waysOf(term);
-    const written = ways.map((way) => (way.length === 1 ? phraseOf(way[0]) : `(${way.map(phraseOf).join(' AND ')})`));
-    return anyOf([...new Set(written), ...labelsFor(ways).map(quoted)]);
+    return anyOf([...new Set(ways.map(expressionOf)), ...labelsFor(ways).map(quoted)]);
   });
   return `(${each.join(' AND ')})`;
 }

@@ -1,77 +1,83 @@
 import { twoWordReadings } from '../grammar/unspaced';
 import { isFormOf, likelyGrammars, possibleGrammars, stemsOf } from '../grammar/word-forms';
 import type { Vocabulary } from '../store/vocabulary';
-import { runPhrase, type Query, type Term } from './terms';
+import { closed, runPhrase, type Query, type Term } from './terms';
+import { expressionOf } from './tiers';
 import { addForms, isWord } from './widen';
 
-const SHORTEST_CORRECTED = 4;
-/** From this length, a word with a typo may also be only half typed. */
-const SHORTEST_UNFINISHED = 5;
-/** A shorter word with another first letter is another word: joist and hoist, Mutter and Futter. */
-const SHORTEST_WITH_WRONG_START = 7;
-const LONGEST_CORRECTED_RUN = 24;
+/** The fewest letters for each kind of correction. */
+const SHORTEST = {
+  word: 4,
+  /** A word with a typo that is also only half typed. */
+  unfinished: 5,
+  /** Alone, a short word with another start is another word: lamp and clamp, joist and hoist, Mutter and Futter. */
+  lostStart: 6,
+  wrongStart: 7,
+  /** Words without spaces have few letters, so that one other letter more often makes another word. */
+  run: 5,
+};
+const LONGEST_RUN = 32;
+const MOST_UNFINISHED = 32;
 
-/** Patterns, with ? for any one letter, for a letter too many, too few, wrong or swapped. */
-function oneEditFrom(word: string): { inside: string[]; atEnd: string[] } {
-  const inside = [word[1] + word[0] + word.slice(2)];
-  if (word[0] === word[1] || word.length >= SHORTEST_WITH_WRONG_START) inside.push(word.slice(1));
+/** Patterns, with ? for any one letter, for a letter too many, too few, wrong or swapped between a word's ends. */
+function editsInside(word: string): string[] {
+  const edits = [word[1] + word[0] + word.slice(2), `${word.slice(0, -1)}?${word.slice(-1)}`];
   for (let at = 1; at < word.length - 1; at += 1) {
     const [before, after] = [word.slice(0, at), word.slice(at + 1)];
-    inside.push(before + after, `${before}?${after}`, `${before}?${word[at]}${after}`);
-    inside.push(before + after[0] + word[at] + after.slice(1));
+    edits.push(before + after, `${before}?${after}`, `${before}?${word[at]}${after}`);
+    edits.push(before + after[0] + word[at] + after.slice(1));
   }
-  const most = word.slice(0, -1);
-  return { inside: [...inside, `${most}?${word.slice(-1)}`], atEnd: [most, `${most}?`] };
+  return edits;
 }
 
-async function correctWord(term: Term, { language }: Query, vocabulary: Vocabulary): Promise<void> {
+async function correctWord(term: Term, { language, terms }: Query, vocabulary: Vocabulary): Promise<void> {
   const word = term.text;
-  const { inside, atEnd } = oneEditFrom(word);
   const tail = word.slice(1);
-  const likely = likelyGrammars(word, language);
+  // Another word beside it, or a start that no word has, shows that it is a typo.
+  const sure = terms.filter(({ optional }) => !optional).length > 1 || word[0] === word[1] || /^\p{M}/u.test(word);
+  const lostStart = sure || word.length >= SHORTEST.lostStart;
+  const wrongStart = sure || word.length >= SHORTEST.wrongStart;
+  const inside = [...editsInside(word), ...(wrongStart ? [tail] : [])];
+  const atEnd = [word.slice(0, -1), `${word.slice(0, -1)}?`];
   // A person's records may be in any language, so the endings of all the others are tried too.
+  const likely = likelyGrammars(word, language);
   const others = possibleGrammars(word).filter((name) => !likely.includes(name));
   const stems = stemsOf(word, others, Math.max(4, word.length - 3));
   const { words, compounds, alike } = await vocabulary.find({
     stems: [stems],
-    patterns: [...inside.map((edit) => (word.length < SHORTEST_UNFINISHED ? edit : `${edit}*`)), ...atEnd],
-    parts: word.length < SHORTEST_WITH_WRONG_START ? [] : [tail],
+    patterns: [...inside.map((edit) => (word.length < SHORTEST.unfinished ? edit : `${edit}*`)), ...atEnd],
+    parts: lostStart ? [wrongStart ? tail : word] : [],
   });
   const whole = new RegExp(`^(?:${[...inside, ...atEnd].join('|').replace(/\?/g, '.')})$`);
   const finished = [
     ...alike.filter((found) => whole.test(found)),
-    ...compounds.filter((found) => found.slice(1) === tail || found.slice(1) === word),
+    ...compounds.filter((found) => found.slice(1) === word || (wrongStart && found.slice(1) === tail)),
   ];
   addForms(term, [...finished, ...words.filter((found) => isFormOf(stems, found))]);
   // With a whole word in reach, only its own longer forms are of interest.
-  const longer = alike.filter((found) => finished.length === 0 || finished.some((start) => found.startsWith(start)));
-  term.related.push(
-    ...longer
-      .filter((found) => !term.forms.includes(found))
-      .slice(0, 32)
-      .map((text) => [{ text, open: false }]),
+  const longer = alike.filter(
+    (found) => !term.forms.includes(found) && (finished.length === 0 || finished.some((start) => found.startsWith(start))),
   );
+  term.related.push(...longer.slice(0, MOST_UNFINISHED).map((found) => [closed(found)]));
 }
 
-/** Thai and kana spell by sound, so they have typos as alphabets do. One other kanji or hanzi is another word. */
 async function correctRun(term: Term, vocabulary: Vocabulary): Promise<void> {
   const run = term.text;
+  const inIndex = async (edits: string[]): Promise<string[]> => {
+    const found = await vocabulary.matching(edits.map((edit) => expressionOf(edit.split('?').map(runPhrase))));
+    return edits.filter((_, index) => found[index]);
+  };
   term.related.push(...twoWordReadings(run).map((words) => words.map(runPhrase)));
-  if (run.length < SHORTEST_UNFINISHED || /^[\u3400-\u9fff]+$/.test(run)) return;
-  const { inside } = oneEditFrom(run);
-  const edits = [...inside, run.slice(0, -1)];
-  const { alike } = await vocabulary.find({ patterns: [...new Set(run)].map((letter) => `${letter}?`) });
-  const pairs = new Set(alike);
-  const spellings = edits.flatMap((edit) => {
-    const at = edit.indexOf('?');
-    return at < 0 ? [edit] : alike.filter((pair) => pair[0] === edit[at - 1]).map((pair) => edit.replace('?', pair[1]));
+  if (run.length < SHORTEST.run) return;
+  const ends = run.length > SHORTEST.run ? [run.slice(1), run.slice(0, -1)] : [];
+  // FTS5 has no wildcard, so the two sides of each gap are tried first, and then each letter that could fill it.
+  const edits = await inIndex([...new Set([...editsInside(run), ...ends])]);
+  const { alike } = await vocabulary.find({ patterns: edits.flatMap((edit) => /.\?/.exec(edit)?.[0] ?? []) });
+  const filled = edits.flatMap((edit) => {
+    const before = edit[edit.indexOf('?') - 1];
+    return before ? alike.filter((pair) => pair[0] === before).map((pair) => edit.replace('?', pair[1])) : [edit];
   });
-  const possible = [...new Set(spellings)].filter((spelling) =>
-    runPhrase(spelling)
-      .text.split(' ')
-      .every((pair) => pairs.has(pair)),
-  );
-  term.forms.push(...possible.slice(0, 64));
+  term.forms.push(...(await inIndex([...new Set(filled)])));
   term.related.push(...term.forms.map((spelling) => [runPhrase(spelling)]));
 }
 
@@ -80,9 +86,9 @@ export async function allowTypos(query: Query, vocabulary: Vocabulary): Promise<
   const ways = (): number => query.terms.reduce((count, { related }) => count + related.length, 0);
   const before = ways();
   for (const term of query.terms) {
-    if (term.text.length < SHORTEST_CORRECTED) continue;
+    if (term.text.length < SHORTEST.word) continue;
     if (isWord(term)) await correctWord(term, query, vocabulary);
-    else if (term.kind === 'run' && term.text.length <= LONGEST_CORRECTED_RUN) await correctRun(term, vocabulary);
+    else if (term.kind === 'run' && term.text.length <= LONGEST_RUN) await correctRun(term, vocabulary);
   }
   return ways() > before;
 }

@@ -65,10 +65,11 @@ const DAYS = 2 ** 15;
 const LENGTHS = 2 ** 6;
 export const IDS_PER_TYPE = SERIALS * DAYS * LENGTHS;
 
-export function rowIdOf({ type, title, date }: IndexEntry, serial: number): number {
+export function rowIdOf({ type, category, title, date }: IndexEntry, serial: number): number {
   const day = Math.floor(Date.parse(date ?? '') / 86_400_000) || 0;
   const age = DAYS - 1 - Math.min(Math.max(day, 0), DAYS - 1);
-  const place = Math.min(title.length, LENGTHS - 1) * DAYS + age;
+  // Reference cards keep the order of their tables, which put the usual size first.
+  const place = (category ? 0 : Math.min(title.length, LENGTHS - 1)) * DAYS + age;
   return firstRowId(type) + place * SERIALS + (serial % SERIALS);
 }
 

@@ -17,13 +17,15 @@ export interface RankedGroup {
 const FEW = 200;
 const EVERY_ROW = [0, RESULT_TYPES.length * IDS_PER_TYPE];
 
-const MATCHING = 'words WHERE words MATCH ask.value->>0 AND words.rowid BETWEEN ask.value->>1 AND ask.value->>2';
-const COUNT = `SELECT words.rowid / ${IDS_PER_TYPE} AS place, count(*) FROM json_each(?) ask CROSS JOIN ${MATCHING}
-  GROUP BY place`;
-const RANK = `SELECT CASE WHEN ask.value->>3
-  THEN (SELECT json_group_array(id) FROM (SELECT rowid AS id FROM ${MATCHING} ORDER BY bm25(words, 8, 4, 1)))
-  ELSE (SELECT json_group_array(id) FROM (SELECT rowid AS id FROM ${MATCHING} ORDER BY rowid LIMIT CAST(? AS INTEGER)))
-  END FROM json_each(?) ask`;
+const COUNT = `SELECT rowid / ${IDS_PER_TYPE} AS place, count(*) FROM words
+  WHERE words MATCH ? AND rowid BETWEEN CAST(? AS INTEGER) AND CAST(? AS INTEGER) GROUP BY place`;
+const MATCHING = 'SELECT rowid AS id FROM words WHERE words MATCH expression AND rowid BETWEEN first AND last';
+const RANK = `WITH ask (expression, first, last, weighed) AS MATERIALIZED
+  (SELECT value->>0, value->>1, value->>2, value->>3 FROM json_each(?))
+  SELECT CASE WHEN weighed
+  THEN (SELECT json_group_array(id) FROM (${MATCHING} ORDER BY bm25(words, 8, 4, 1)))
+  ELSE (SELECT json_group_array(id) FROM (${MATCHING} ORDER BY rowid LIMIT CAST(? AS INTEGER)))
+  END FROM ask`;
 
 const rangeOf = (type: ResultType): number[] => [firstRowId(type), firstRowId(type) + IDS_PER_TYPE - 1];
 
@@ -37,7 +39,7 @@ export async function countMatches(
   scope?: SearchScope,
 ): Promise<RankedGroup[]> {
   const ask = [within(tiers[tiers.length - 1].expression, scope), ...(scope ? rangeOf(scope.type) : EVERY_ROW)];
-  const rows = await database.run(COUNT, [JSON.stringify([ask])]);
+  const rows = await database.run(COUNT, ask.map(String));
   return rows.map(([type, count]) => ({
     type: RESULT_TYPES[type as number],
     count: count as number,
@@ -59,7 +61,7 @@ export async function rankMatches(
   const asks = ranges.flatMap(([first, last]) =>
     tiers.map(({ expression, inBody }) => [within(expression, scope), first, last, few && inBody]),
   );
-  const rows = await database.run(RANK, [String(few ? FEW : limit), JSON.stringify(asks)]);
+  const rows = await database.run(RANK, [JSON.stringify(asks), String(few ? FEW : limit)]);
   const byType = new Map(groups.map((group) => [RESULT_TYPES.indexOf(group.type), group]));
   const seen = new Set<number>();
   rows.forEach(([ids], index) => {

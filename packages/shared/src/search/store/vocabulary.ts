@@ -51,6 +51,15 @@ export class Vocabulary {
     return { words: [...new Set(found)], compounds, alike };
   }
 
+  /** Which of these FTS5 expressions match any entry. */
+  async matching(expressions: readonly string[]): Promise<boolean[]> {
+    const rows = await this.database.run(
+      'SELECT EXISTS (SELECT 1 FROM words WHERE words MATCH ask.value) FROM json_each(?) ask',
+      [JSON.stringify(expressions)],
+    );
+    return rows.map(([found]) => found === 1);
+  }
+
   /** Adds to each word's count of uses, and forgets a word that has none left. */
   async count(changes: ReadonlyMap<string, number>): Promise<void> {
     const changed = [...changes].filter(([, change]) => change !== 0);
