@@ -1,6 +1,6 @@
 export * from './app-search';
 export type { MarkedText } from './highlight';
-export { presentResult, titleOf } from './present';
+export { presentResult } from './present';
 export { LONGEST_QUERY, type Query } from './query/terms';
 export * from './search-engine';
 export * from './source';

@@ -12,7 +12,7 @@ export interface ShownResult {
   snippet: MarkedText;
 }
 
-export function titleOf({ title, ownerTitle, label }: FoundEntry, t: Translate): string {
+function titleOf({ title, ownerTitle, label }: FoundEntry, t: Translate): string {
   return title || ownerTitle || (label ? t(label) : '');
 }
 

@@ -46,6 +46,11 @@ export interface SearchChoice {
 const PREVIEW = 3;
 const MOST_IDS = 5000;
 
+/** A weaker match never pushes down the next group's exact one. */
+function previewOf(group: RankedGroup, next?: RankedGroup): number {
+  return next?.exact ? Math.min(group.exact, PREVIEW) : PREVIEW;
+}
+
 interface Ranking {
   groups: RankedGroup[];
   /** The terms before typos were allowed, if they had to be. */
@@ -70,9 +75,7 @@ export class SearchEngine {
       const query = readQuery(text, this.index.language);
       const { groups, asTyped } = await this.rank(database, query, limit);
       const listed = groups.length === 1 ? groups[0].type : groups.find((group) => group.type === type)?.type;
-      const shown = groups.map((group) =>
-        group.rowIds.slice(0, listed ? (group.type === listed ? limit : 0) : PREVIEW),
-      );
+      const shown = groups.map((group, index) => group.rowIds.slice(0, listed ? (group.type === listed ? limit : 0) : previewOf(group, groups[index + 1])));
       const entries = groups.length > 0 ? await readEntries(database, shown.flat()) : [];
       const [best] = entries;
       const corrected =

@@ -118,6 +118,8 @@ export default function FinderScreen(): ReactElement {
     );
   };
 
+  // Tells the browser benchmark which text the screen has fully answered.
+  const answers = results?.partial ? undefined : results?.query.text;
   const noted = hearing || voice.failure || results?.corrected || results?.query.cut || results?.partial;
   return (
     <ScreenFrame title={t('tab.search')} testID="search-screen" scrolls={false} band={box}>
@@ -127,12 +129,15 @@ export default function FinderScreen(): ReactElement {
           {results && <ResultNotes results={results} />}
         </View>
       )}
-      {renderBody()}
+      <View style={styles.body} {...{ dataSet: { answers } }}>
+        {renderBody()}
+      </View>
     </ScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
+  body: { flex: 1 },
   inset: { paddingHorizontal: GAP.lg },
   notes: { paddingTop: GAP.md, gap: GAP.sm },
 });

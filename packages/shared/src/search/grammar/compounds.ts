@@ -30,7 +30,9 @@ export function innerParts(word: string, stems: Stems, language: LanguageCode): 
 /** Whether `compound` is some word followed by `word` or a form of it. */
 export function isBuiltOn(compound: string, word: string, stems: Stems, language: LanguageCode): boolean {
   const anywhere = word.length >= freeLength(word, language);
-  for (let cut = isKorean(word) ? 2 : 3; cut <= compound.length - 3; cut += 1) {
+  // Where compounds are rare, three letters before a word are more often chance: che-ville.
+  const shortestHead = isKorean(word) ? 2 : word.length > 4 && freeLength(word, language) > 4 ? 4 : 3;
+  for (let cut = shortestHead; cut <= compound.length - 3; cut += 1) {
     if (compound[cut] !== word[0]) continue;
     const rest = compound.slice(cut);
     const found = rest === word || (anywhere && rest.startsWith(word)) || isFormOf(stems, rest);

@@ -7,7 +7,8 @@ import { OTHER_GRAMMARS } from './other-scripts';
 const RULES = { ...LATIN_GRAMMARS, ...OTHER_GRAMMARS };
 export type GrammarName = keyof typeof RULES;
 
-const SHORTEST_STEM = 3;
+/** Hindi and Bengali do not write every vowel, so two letters can be a word. */
+const shortestStem = (word: string): number => (word >= '\u0900' && word < '\u0a00' ? 2 : 3);
 
 /** Words with a space on each side of each, so that both SQL and JavaScript can test for one by searching the text. */
 type WordList = string;
@@ -74,7 +75,7 @@ function withChanges(stem: string, changes: readonly StemChange[] = []): string[
 /** Stems, each with the endings that make it a form of one word. */
 export type Stems = Map<string, WordList>;
 
-export function stemsOf(word: string, names: readonly GrammarName[], shortest = SHORTEST_STEM): Stems {
+export function stemsOf(word: string, names: readonly GrammarName[], shortest = shortestStem(word)): Stems {
   const stems: Stems = new Map();
   const add = (stem: string, endings: WordList): void => {
     const known = stems.get(stem) ?? '';
@@ -86,7 +87,7 @@ export function stemsOf(word: string, names: readonly GrammarName[], shortest = 
       for (let cut = Math.min(shortest, base.length); cut <= base.length; cut += 1) {
         const ending = ` ${base.slice(cut)} `;
         const sets = endings.filter((set) => set.includes(ending));
-        if (sets.length === 0 || cut < shortest - 1) continue;
+        if (sets.length === 0 || cut < Math.max(2, shortest - 1)) continue;
         for (const changed of withChanges(base.slice(0, cut), changes)) {
           if (changed.length < Math.min(shortest, cut)) continue;
           for (const stem of withChanges(changed, prefixes?.on)) for (const set of sets) add(stem, set);

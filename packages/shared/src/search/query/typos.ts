@@ -38,6 +38,8 @@ async function correctWord(term: Term, { language, terms }: Query, vocabulary: V
   const lostStart = sure || word.length >= SHORTEST.lostStart;
   const wrongStart = sure || word.length >= SHORTEST.wrongStart;
   const inside = [...editsInside(word), ...(wrongStart ? [tail] : [])];
+  // A long word may be in another form as well: its last vowel is left open.
+  const inflected = word.length >= SHORTEST.wrongStart && /[aeiouyаеиоуыяі]$/.test(word) ? editsInside(word.slice(0, -1)) : [];
   const atEnd = [word.slice(0, -1), `${word.slice(0, -1)}?`];
   // A person's records may be in any language, so the endings of all the others are tried too.
   const likely = likelyGrammars(word, language);
@@ -45,7 +47,7 @@ async function correctWord(term: Term, { language, terms }: Query, vocabulary: V
   const stems = stemsOf(word, others, Math.max(4, word.length - 3));
   const { words, compounds, alike } = await vocabulary.find({
     stems: [stems],
-    patterns: [...inside.map((edit) => (word.length < SHORTEST.unfinished ? edit : `${edit}*`)), ...atEnd],
+    patterns: [...[...inside, ...inflected].map((edit) => (word.length < SHORTEST.unfinished ? edit : `${edit}*`)), ...atEnd],
     parts: lostStart ? [wrongStart ? tail : word] : [],
   });
   const whole = new RegExp(`^(?:${[...inside, ...atEnd].join('|').replace(/\?/g, '.')})$`);

@@ -11,6 +11,8 @@ export interface RankedGroup {
   rowIds: number[];
   /** How good its first match is. Lower is better. */
   standing: number;
+  /** How many of the first have the query as a whole name. */
+  exact: number;
 }
 
 /** Up to this many matches are all ranked in one pass, with BM25. Beyond it, only the first of each type are read. */
@@ -45,6 +47,7 @@ export async function countMatches(
     count: count as number,
     rowIds: [],
     standing: 0,
+    exact: 0,
   }));
 }
 
@@ -71,6 +74,7 @@ export async function rankMatches(
       if (!group || group.rowIds.length >= limit || seen.has(id)) continue;
       // Of two titles that hold the query, the shorter is more nearly it.
       if (group.rowIds.length === 0) group.standing = rank * 100 + (exact || inBody ? 0 : titleLengthAt(id) || 99);
+      if (exact) group.exact += 1;
       group.rowIds.push(id);
       seen.add(id);
     }

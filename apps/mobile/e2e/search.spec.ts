@@ -1,0 +1,79 @@
+import type { Page } from '@playwright/test';
+import { expect, openApp, shown, storedRecords, test } from './support/test';
+
+const REPORT = {
+  id: 'r1', title: 'East wing', job: '', date: '2026-12-03', weather: '', body: 'Zygomatic brackets fixed with ½" bolts.',
+  photoFiles: [], measurementIds: [], checklistRunIds: [], status: 'draft', updatedAt: '2026-12-03T10:00:00.000Z',
+};
+const INDEXED = { timeout: 45_000 };
+const firstTitle = (page: Page) => shown(page, 'result-title-text').first();
+
+test('Home’s bar opens search; a typo is corrected, a result opens, and history keeps only that query', async ({ page }) => {
+  await openApp(page, { records: { report: [REPORT] } });
+  await shown(page, 'home-search-btn').click();
+  await expect(shown(page, 'search-input')).toBeFocused();
+  await page.keyboard.type('zygomtic');
+  await expect(shown(page, 'corrected-text')).toHaveText('Showing results for “Zygomatic”', INDEXED);
+  await expect(shown(page, 'match-text')).toHaveText(['Zygomatic']);
+  await shown(page, 'result-report-btn').click();
+  await expect(page).toHaveURL(/id=r1/);
+  await shown(page, 'back-btn').click();
+  await shown(page, 'search-clear-btn').click();
+  await expect(shown(page, 'past-query-btn')).toHaveText([/zygomtic/]);
+  await shown(page, 'clear-searches-btn').click();
+  await shown(page, 'confirm-btn').click();
+  await expect(shown(page, 'search-start')).toBeVisible();
+  expect(await storedRecords(page, 'query/', 'small')).toEqual([]);
+});
+
+test('groups come best first, a chip narrows them, and no match says what to try', async ({ page }) => {
+  await openApp(page, { screen: 'Search' });
+  await shown(page, 'search-input').fill('qqqqq');
+  await expect(shown(page, 'search-nothing')).toBeVisible(INDEXED);
+  await shown(page, 'search-input').fill('hammer');
+  await expect(firstTitle(page)).toHaveText('Hammer');
+  await shown(page, 'filter-glossary-btn').click();
+  await expect(shown(page, 'result-encyclopedia-btn')).toHaveCount(0);
+  await expect(shown(page, 'result-glossary-btn').first()).toBeVisible();
+});
+
+/** Puts a scripted recognizer in the browser's place. It hears `words`, or fails with `error`. */
+function scriptSpeech(page: Page, script: { state: string; words?: string; error?: string }) {
+  return page.addInitScript(({ state, words, error }) => {
+    class Scripted {
+      static available = async () => state;
+      abort() {}
+      start(this: any) {
+        if (!this.processLocally) throw new Error('This would use a server');
+        setTimeout(() => {
+          if (error) this.onerror({ error });
+          else this.onresult({ results: [[{ transcript: words }]] });
+          this.onend();
+        });
+      }
+    }
+    Object.assign(window, { SpeechRecognition: Scripted });
+  }, script);
+}
+
+test('voice searches with what it heard', async ({ page }) => {
+  await scriptSpeech(page, { state: 'available', words: 'hard hat' });
+  await openApp(page, { screen: 'Search' });
+  await shown(page, 'voice-btn').click();
+  await expect(firstTitle(page)).toHaveText('Hard hat', INDEXED);
+  await expect.poll(() => storedRecords(page, 'query/', 'small')).toMatchObject([{ text: 'hard hat', viaVoice: true }]);
+});
+
+test('a denied microphone is explained', async ({ page }) => {
+  await scriptSpeech(page, { state: 'available', error: 'not-allowed' });
+  await openApp(page, { screen: 'Search' });
+  await shown(page, 'voice-btn').click();
+  await expect(shown(page, 'open-settings-btn')).toBeVisible();
+});
+
+test('the microphone is hidden while the language is not on the device', async ({ page }) => {
+  await scriptSpeech(page, { state: 'downloadable' });
+  await openApp(page, { screen: 'Search' });
+  await expect(shown(page, 'search-start')).toBeVisible();
+  await expect(shown(page, 'voice-btn')).toHaveCount(0);
+});
