@@ -2,13 +2,24 @@ import type { Page } from '@playwright/test';
 import { expect, openApp, shown, storedRecords, test } from './support/test';
 
 const REPORT = {
-  id: 'r1', title: 'East wing', job: '', date: '2026-12-03', weather: '', body: 'Zygomatic brackets fixed with ½" bolts.',
-  photoFiles: [], measurementIds: [], checklistRunIds: [], status: 'draft', updatedAt: '2026-12-03T10:00:00.000Z',
+  id: 'r1',
+  title: 'East wing',
+  job: '',
+  date: '2026-12-03',
+  weather: '',
+  body: 'Zygomatic brackets fixed with ½" bolts.',
+  photoFiles: [],
+  measurementIds: [],
+  checklistRunIds: [],
+  status: 'draft',
+  updatedAt: '2026-12-03T10:00:00.000Z',
 };
 const INDEXED = { timeout: 45_000 };
 const firstTitle = (page: Page) => shown(page, 'result-title-text').first();
 
-test('Home’s bar opens search; a typo is corrected, a result opens, and history keeps only that query', async ({ page }) => {
+test('Home’s bar opens search; a typo is corrected, a result opens, and history keeps only that query', async ({
+  page,
+}) => {
   await openApp(page, { records: { report: [REPORT] } });
   await shown(page, 'home-search-btn').click();
   await expect(shown(page, 'search-input')).toBeFocused();

@@ -85,7 +85,13 @@ export function snippet(texts: readonly string[], wanted: readonly Term[], terms
   const best = wanted.length > 0 ? bestPassage(texts, wanted) : undefined;
   if (best) return highlight(excerpt(best.text, Math.min(...best.spans.flat().map(({ start }) => start))), terms);
   const opening = texts[0].slice(0, SNIPPET_LENGTH * 2).trim();
-  return highlight(excerpt(opening.replace(/([.!?。।۔]?)\s*\n\s*/g, (_, stop) => (stop ? `${stop} ` : ' · ')), 0), terms);
+  return highlight(
+    excerpt(
+      opening.replace(/([.!?。।۔]?)\s*\n\s*/g, (_, stop) => (stop ? `${stop} ` : ' · ')),
+      0,
+    ),
+    terms,
+  );
 }
 
 /** The query with each of its terms as these texts spell it. Undefined if that changes nothing. */

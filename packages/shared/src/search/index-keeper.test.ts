@@ -20,7 +20,13 @@ const holds = (database: FakeDatabase, text: string) => Buffer.from(database.byt
 
 async function launch(disk = memoryKeyValues(), database = new FakeDatabase()) {
   const records = new RecordStore(disk);
-  const engine = new SearchEngine({ database, records, language: 'en', sources: RECORD_SOURCES, loadBundled: async () => [] });
+  const engine = new SearchEngine({
+    database,
+    records,
+    language: 'en',
+    sources: RECORD_SOURCES,
+    loadBundled: async () => [],
+  });
   await engine.index.update();
   return { disk, database, records, engine };
 }
@@ -47,7 +53,11 @@ describe('the index', () => {
     await records.wipe();
     await records.commit([put('new', 'fresh')]);
     await engine.index.update();
-    expect([holds(database, 'gomatic'), engine.index.behind, await found(engine, 'fresh')]).toEqual([false, false, ['new']]);
+    expect([holds(database, 'gomatic'), engine.index.behind, await found(engine, 'fresh')]).toEqual([
+      false,
+      false,
+      ['new'],
+    ]);
   });
 
   it.each([
@@ -81,7 +91,11 @@ describe('the index', () => {
     database.refusal = new Error('database or disk is full');
     await records.commit([put('b', 'pump')]);
     await engine.index.update();
-    expect(await engine.search('pump', { limit: 5 })).toMatchObject({ partial: true, stalled: true, groups: [{ count: 1 }] });
+    expect(await engine.search('pump', { limit: 5 })).toMatchObject({
+      partial: true,
+      stalled: true,
+      groups: [{ count: 1 }],
+    });
     database.refusal = undefined;
     await engine.index.update();
     expect(await found(engine, 'pump')).toHaveLength(2);
@@ -115,7 +129,9 @@ it.each(LANGUAGE_CODES)('puts each tool article first among articles by its titl
 
 it('never gives the answer to an earlier question', async () => {
   const answers: unknown[] = [];
-  const live = new LiveQuery<string>({ behind: false, subscribe: () => () => undefined }, (answer) => answers.push(answer));
+  const live = new LiveQuery<string>({ behind: false, subscribe: () => () => undefined }, (answer) =>
+    answers.push(answer),
+  );
   const after = (wait: number, text: string) => () => new Promise<string>((resolve) => setTimeout(resolve, wait, text));
   live.follow(after(20, 'slow'))();
   live.follow(after(0, 'skipped'))();
@@ -126,9 +142,21 @@ it('never gives the answer to an earlier question', async () => {
 it('keeps the last 200 different queries', async () => {
   const small = new RecordStore(memoryKeyValues());
   for (const [index, text] of [...Array.from({ length: 205 }, (_, at) => `q${at}`), ' Q100 ', ' '].entries()) {
-    const query: PastQuery = { id: `i${index}`, text, language: 'en', viaVoice: false, createdAt: new Date(index * 1000).toISOString() };
+    const query: PastQuery = {
+      id: `i${index}`,
+      text,
+      language: 'en',
+      viaVoice: false,
+      createdAt: new Date(index * 1000).toISOString(),
+    };
     await small.commit(rememberQuery((await small.list(PAST_QUERIES)).records, query));
   }
   const texts = (await small.list(PAST_QUERIES)).records.map(({ text }) => text);
-  expect([texts.length, ...['q4', 'q5', 'q100', 'Q100'].map((text) => texts.includes(text))]).toEqual([200, false, true, false, true]);
+  expect([texts.length, ...['q4', 'q5', 'q100', 'Q100'].map((text) => texts.includes(text))]).toEqual([
+    200,
+    false,
+    true,
+    false,
+    true,
+  ]);
 });

@@ -22,7 +22,11 @@ const linesOf = (name: string) =>
 function languageCases(): Judged[] {
   let record = { lang: 'en' as LanguageCode, doc: '' };
   return linesOf('languages.txt').flatMap((line) => {
-    if (/^[+-]/.test(line)) return line.slice(2).split(' | ').map((query) => ({ ...record, query, match: line[0] === '+' }));
+    if (/^[+-]/.test(line))
+      return line
+        .slice(2)
+        .split(' | ')
+        .map((query) => ({ ...record, query, match: line[0] === '+' }));
     record = { lang: line.slice(0, 2) as LanguageCode, doc: line.slice(3) };
     return [];
   });
@@ -31,7 +35,11 @@ function languageCases(): Judged[] {
 const CASES = [...linesOf('first-cases.jsonl').map((line) => JSON.parse(line) as Judged), ...languageCases()];
 const database = new FakeDatabase();
 const over = (language: LanguageCode, ...texts: [title: string, body: string][]) =>
-  searchOverReports(database, language, texts.map(([title, body], index) => ({ id: `r${index}`, title, body })));
+  searchOverReports(
+    database,
+    language,
+    texts.map(([title, body], index) => ({ id: `r${index}`, title, body })),
+  );
 
 describe('what matches what', () => {
   it.each(LANGUAGE_CODES)('finds, and highlights, exactly the judged matches in %s', async (language) => {
@@ -53,21 +61,41 @@ describe('what matches what', () => {
   });
 
   it('answers any text without throwing, and shows any record without changing it', async () => {
-    const pieces = [...`"'*^:(){}[]+-,./\\#@=_%?|\0\n ×½ـ्َーㄱ中กß`, 'AND', 'NEAR', 'x', '1', '000', 'mm', 'ال', '\ud83d', '🔨', 'word'];
-    const text = fc.oneof(fc.string({ unit: 'binary' }), fc.string({ unit: fc.constantFrom(...pieces), maxLength: 14 }));
+    const pieces = [
+      ...`"'*^:(){}[]+-,./\\#@=_%?|\0\n ×½ـ्َーㄱ中กß`,
+      'AND',
+      'NEAR',
+      'x',
+      '1',
+      '000',
+      'mm',
+      'ال',
+      '\ud83d',
+      '🔨',
+      'word',
+    ];
+    const text = fc.oneof(
+      fc.string({ unit: 'binary' }),
+      fc.string({ unit: fc.constantFrom(...pieces), maxLength: 14 }),
+    );
     await fc.assert(
-      fc.asyncProperty(fc.constantFrom(...LANGUAGE_CODES), text, fc.array(text, { maxLength: 6 }), async (language, title, queries) => {
-        const engine = await over(language, [`${title} valve`, queries.join(' ')]);
-        expect(engine.index.stalled).toBe(false);
-        for (const query of [...queries, title, 'valve']) {
-          const results = await engine.search(query, { limit: 1 });
-          for (const entry of results.groups[0]?.entries ?? []) {
-            const shown = presentResult(entry, results.query, String);
-            expect(shown.title.map((piece) => piece.text).join('')).toBe(`${title} valve`);
+      fc.asyncProperty(
+        fc.constantFrom(...LANGUAGE_CODES),
+        text,
+        fc.array(text, { maxLength: 6 }),
+        async (language, title, queries) => {
+          const engine = await over(language, [`${title} valve`, queries.join(' ')]);
+          expect(engine.index.stalled).toBe(false);
+          for (const query of [...queries, title, 'valve']) {
+            const results = await engine.search(query, { limit: 1 });
+            for (const entry of results.groups[0]?.entries ?? []) {
+              const shown = presentResult(entry, results.query, String);
+              expect(shown.title.map((piece) => piece.text).join('')).toBe(`${title} valve`);
+            }
           }
-        }
-        expect((await engine.search('valve', { limit: 1 })).groups).toHaveLength(1);
-      }),
+          expect((await engine.search('valve', { limit: 1 })).groups).toHaveLength(1);
+        },
+      ),
       { seed: 4, numRuns: 120 },
     );
   });
@@ -97,7 +125,11 @@ describe('ranking', () => {
   });
 
   it('tells apart titles that differ only in their accents', async () => {
-    const texts: [string, string][] = [['Cửa', ''], ['Cưa', ''], ['Cua', '']];
+    const texts: [string, string][] = [
+      ['Cửa', ''],
+      ['Cưa', ''],
+      ['Cua', ''],
+    ];
     for (const [title] of texts) expect((await titlesFor('vi', title.toLowerCase(), ...texts))[0]).toBe(title);
   });
 

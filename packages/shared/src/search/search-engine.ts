@@ -75,7 +75,9 @@ export class SearchEngine {
       const query = readQuery(text, this.index.language);
       const { groups, asTyped } = await this.rank(database, query, limit);
       const listed = groups.length === 1 ? groups[0].type : groups.find((group) => group.type === type)?.type;
-      const shown = groups.map((group, index) => group.rowIds.slice(0, listed ? (group.type === listed ? limit : 0) : previewOf(group, groups[index + 1])));
+      const shown = groups.map((group, index) =>
+        group.rowIds.slice(0, listed ? (group.type === listed ? limit : 0) : previewOf(group, groups[index + 1])),
+      );
       const entries = groups.length > 0 ? await readEntries(database, shown.flat()) : [];
       const [best] = entries;
       const corrected =

@@ -54,6 +54,10 @@ it('ignores words that come after it was cancelled', async () => {
 it('chooses an installed locale of the same language only', () => {
   const installed = ['en-AU', 'en-US', 'cmn-Hant-TW', 'cmn-Hans-CN', 'in-ID', 'fil-PH'];
   expect(['en-AU', 'en-IE', 'zh', 'id', 'fr'].map((locale) => nearestLocale(installed, locale))).toEqual([
-    'en-AU', 'en-US', 'cmn-Hans-CN', 'in-ID', null,
+    'en-AU',
+    'en-US',
+    'cmn-Hans-CN',
+    'in-ID',
+    null,
   ]);
 });

@@ -39,7 +39,8 @@ async function correctWord(term: Term, { language, terms }: Query, vocabulary: V
   const wrongStart = sure || word.length >= SHORTEST.wrongStart;
   const inside = [...editsInside(word), ...(wrongStart ? [tail] : [])];
   // A long word may be in another form as well: its last vowel is left open.
-  const inflected = word.length >= SHORTEST.wrongStart && /[aeiouyаеиоуыяі]$/.test(word) ? editsInside(word.slice(0, -1)) : [];
+  const inflected =
+    word.length >= SHORTEST.wrongStart && /[aeiouyаеиоуыяі]$/.test(word) ? editsInside(word.slice(0, -1)) : [];
   const atEnd = [word.slice(0, -1), `${word.slice(0, -1)}?`];
   // A person's records may be in any language, so the endings of all the others are tried too.
   const likely = likelyGrammars(word, language);
@@ -47,7 +48,10 @@ async function correctWord(term: Term, { language, terms }: Query, vocabulary: V
   const stems = stemsOf(word, others, Math.max(4, word.length - 3));
   const { words, compounds, alike } = await vocabulary.find({
     stems: [stems],
-    patterns: [...[...inside, ...inflected].map((edit) => (word.length < SHORTEST.unfinished ? edit : `${edit}*`)), ...atEnd],
+    patterns: [
+      ...[...inside, ...inflected].map((edit) => (word.length < SHORTEST.unfinished ? edit : `${edit}*`)),
+      ...atEnd,
+    ],
     parts: lostStart ? [wrongStart ? tail : word] : [],
   });
   const whole = new RegExp(`^(?:${[...inside, ...atEnd].join('|').replace(/\?/g, '.')})$`);
@@ -58,7 +62,8 @@ async function correctWord(term: Term, { language, terms }: Query, vocabulary: V
   addForms(term, [...finished, ...words.filter((found) => isFormOf(stems, found))]);
   // With a whole word in reach, only its own longer forms are of interest.
   const longer = alike.filter(
-    (found) => !term.forms.includes(found) && (finished.length === 0 || finished.some((start) => found.startsWith(start))),
+    (found) =>
+      !term.forms.includes(found) && (finished.length === 0 || finished.some((start) => found.startsWith(start))),
   );
   term.related.push(...longer.slice(0, MOST_UNFINISHED).map((found) => [closed(found)]));
 }
