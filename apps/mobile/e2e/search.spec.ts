@@ -88,3 +88,33 @@ test('the microphone is hidden while the language is not on the device', async (
   await expect(shown(page, 'search-start')).toBeVisible();
   await expect(shown(page, 'voice-btn')).toHaveCount(0);
 });
+
+/** Whether the browser's saved copy of the index holds a word. */
+function copyHolds(page: Page, word: string) {
+  return page.evaluate(async (wanted) => {
+    const result = <T>(request: IDBRequest<T>) =>
+      new Promise<T>((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await result(indexedDB.open('search'));
+    const copy = await result<Blob | undefined>(database.transaction('copies').objectStore('copies').get('index'));
+    database.close();
+    return (await copy?.text())?.includes(wanted) ?? false;
+  }, word);
+}
+
+test('the index outlives a reload, and “Delete all data” leaves none of its words', async ({ page }) => {
+  await openApp(page, { screen: 'Search', records: { report: [REPORT] } });
+  await shown(page, 'search-input').fill('zygomatic');
+  await expect(firstTitle(page)).toHaveText('East wing', INDEXED);
+  await expect.poll(() => copyHolds(page, 'zygomatic'), INDEXED).toBe(true);
+  await page.reload();
+  await shown(page, 'search-input').fill('zygomatic');
+  await expect(firstTitle(page)).toHaveText('East wing');
+  await shown(page, 'tab-settings-btn').click();
+  await shown(page, 'delete-all-btn').click();
+  await shown(page, 'confirm-btn').click();
+  await expect.poll(() => copyHolds(page, 'zygomatic')).toBe(false);
+  await shown(page, 'tab-search-btn').click();
+  await expect(shown(page, 'search-input')).toHaveValue('');
+  await shown(page, 'search-input').fill('zygomatic');
+  await expect(shown(page, 'search-nothing')).toBeVisible(INDEXED);
+});

@@ -115,14 +115,16 @@ describe('the index', () => {
   });
 });
 
-it.each(LANGUAGE_CODES)('puts each tool article first among articles by its title in %s', async (language) => {
+it.each(LANGUAGE_CODES)('puts first an entry that has the very name of a tool typed in %s', async (language) => {
   const engine = createAppSearch(new FakeDatabase(), new RecordStore(memoryKeyValues()), language);
   await engine.index.update();
+  const namesOf = (entry?: { title: string; aliases?: readonly string[] }) =>
+    entry ? [entry.title, ...(entry.aliases ?? [])].map((name) => name.toLowerCase()) : [];
+  const tools = (await loadLibrary(language)).entries.filter(({ type }) => type === 'tool');
   const wrong: string[] = [];
-  for (const { title } of (await loadLibrary(language)).entries.filter(({ type }) => type === 'tool')) {
-    const { groups } = await engine.search(title, { limit: 1 });
-    const best = groups[0]?.entries[0].title ?? '';
-    if (best.toLowerCase() !== title.toLowerCase()) wrong.push(`${title}: ${best}`);
+  for (const name of tools.flatMap((tool) => namesOf(tool).slice(0, 2))) {
+    const best = (await engine.search(name, { limit: 1 })).groups[0]?.entries[0];
+    if (!namesOf(best).includes(name)) wrong.push(`${name}: ${best?.title}`);
   }
   expect(wrong).toEqual([]);
 });

@@ -3,7 +3,7 @@ import { presentResult, type FoundEntry, type Query } from '@jobsite/shared/sear
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
-import { lookStyles } from '../../hooks/useLook';
+import { lookStyles, useLook } from '../../hooks/useLook';
 import { useText } from '../../hooks/useText';
 import { GAP, TOUCH } from '../../theme';
 import { GlyphDisc, Tap, Txt } from '../base';
@@ -16,15 +16,19 @@ interface FoundRowProps {
   onOpen: (entry: FoundEntry) => void;
 }
 
+/** From this text size, a long word needs the icon's room. */
+const ICONLESS_SCALE = 1.4;
+
 export const FoundRow = memo(function FoundRow({ entry, query, onOpen }: FoundRowProps): ReactElement {
   const t = useText();
   const { locale } = useFormat();
+  const { textScale } = useLook();
   const styles = useStyles();
   const { title, subtitle, snippet } = presentResult(entry, query, t);
 
   return (
     <Tap testID={`result-${entry.type}-btn`} style={styles.row} onPress={() => onOpen(entry)}>
-      <GlyphDisc {...badgeOf(entry)} />
+      {textScale < ICONLESS_SCALE && <GlyphDisc {...badgeOf(entry)} />}
       <View style={styles.words}>
         <MarkedWords kind="label" tone="blue" numberOfLines={3} testID="result-title-text" pieces={title} />
         <MarkedWords kind="tag" tone="secondary" testID="result-subtitle-text" pieces={subtitle} />
