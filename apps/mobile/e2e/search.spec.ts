@@ -110,7 +110,7 @@ test('the index outlives a reload, and “Delete all data” leaves none of its 
   await shown(page, 'search-input').fill('zygomatic');
   await expect(firstTitle(page)).toHaveText('East wing');
   await shown(page, 'tab-settings-btn').click();
-  await shown(page, 'delete-all-btn').click();
+  await shown(page, 'delete-data-btn').click();
   await shown(page, 'confirm-btn').click();
   await expect.poll(() => copyHolds(page, 'zygomatic')).toBe(false);
   await shown(page, 'tab-search-btn').click();

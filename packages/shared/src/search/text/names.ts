@@ -13,7 +13,7 @@ export function nameToken(rank: NameRank, key: string): string {
   return `=${NAME_RANKS.indexOf(rank)}${key}`;
 }
 
-export function writtenKey(name: string): string {
+function writtenKey(name: string): string {
   return name
     .slice(0, LONGEST_NAME)
     .normalize('NFKC')

@@ -6,7 +6,7 @@ import { UNIT_SYMBOLS } from './units';
  * `run` is text without spaces, `code` is such as M8 or PH2, and `sign` is a unit, × or # that belongs to a number.
  * An `extra` is a second reading of text that another token already covers.
  */
-export type TokenKind = 'word' | 'run' | 'number' | 'code' | 'sign' | 'extra';
+type TokenKind = 'word' | 'run' | 'number' | 'code' | 'sign' | 'extra';
 
 export interface Token {
   kind: TokenKind;
