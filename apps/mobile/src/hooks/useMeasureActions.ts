@@ -24,8 +24,12 @@ export function useMeasureActions(measurer: Measurer): MeasureActions {
   useEffect(() => {
     if (!refused) return;
     const timer = setTimeout(() => setRefused(null), REFUSAL_MS);
-    return () => clearTimeout(timer);
-  }, [refused]);
+    const unsubscribe = measurer.onChange(() => setRefused(null));
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  }, [measurer, refused]);
 
   const mayDiscard = async (): Promise<boolean> =>
     !measurer.state().unsaved ||

@@ -67,6 +67,8 @@ export function createTraceRecorder(handHeld: boolean): TraceRecorder {
     tap(downAt, releaseAt) {
       const frames = recent.map((frame, index) => ({
         ...frame,
+        // A room of many planes gives a hit on each, and those can be worked out again from the planes.
+        hits: frame.hits.filter(({ kind }, nearness) => kind !== 'planeExtended' || nearness < 3),
         world: frame.world === recent[index - 1]?.world ? undefined : frame.world,
         // Planes can be large, and only the last ones decide where the point goes.
         planes: index === 0 || index === recent.length - 1 ? planes : undefined,

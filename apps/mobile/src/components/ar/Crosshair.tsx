@@ -41,19 +41,30 @@ export function Crosshair({ status, overruled, aiming, withLength }: CrosshairPr
     <G stroke={stroke} fill="none" strokeLinecap="round">
       <Circle
         r={23}
-        strokeWidth={(snap ? 5 : 2.5) + extra}
-        strokeDasharray={problem || assumed ? '4 8.04' : undefined}
+        strokeWidth={(snap ? 5 : 3) + extra}
+        strokeDasharray={problem || assumed ? '5 13.06' : undefined}
       />
-      <Path d={TICKS} strokeWidth={2.5 + extra} />
+      <Path d={TICKS} strokeWidth={2 + extra} />
       <Circle r={1} strokeWidth={2 + extra} />
     </G>
   );
 
   return (
     <View style={styles.layer}>
-      <View style={styles.half} />
+      <View style={[styles.half, styles.above]}>
+        {withLength && length && !problem && (
+          <View aria-hidden style={[styles.chip, styles.dark]}>
+            <Txt kind="label" tone="white" testID="ar-live-text">
+              {length.value}
+            </Txt>
+            <Txt kind="caption" tone="white">
+              {length.plusMinus}
+            </Txt>
+          </View>
+        )}
+      </View>
       <Svg aria-hidden width={CROSSHAIR_SIZE} height={CROSSHAIR_SIZE} viewBox="-36 -36 72 72">
-        {aiming && renderMark(AR_COLORS.casing, 3)}
+        {aiming && renderMark(AR_COLORS.casing, 2)}
         {aiming && renderMark(color, 0)}
       </Svg>
       <View style={styles.half} aria-live="polite">
@@ -62,16 +73,6 @@ export function Crosshair({ status, overruled, aiming, withLength }: CrosshairPr
             <Glyph name={note[0]} size={20} color={FIXED_COLORS.black} />
             <Txt kind="tag" testID="ar-hint-text" style={styles.note}>
               {note[1]}
-            </Txt>
-          </View>
-        )}
-        {withLength && length && !problem && (
-          <View aria-hidden style={[styles.chip, styles.dark]}>
-            <Txt kind="label" tone="white" testID="ar-live-text">
-              {length.value}
-            </Txt>
-            <Txt kind="caption" tone="white">
-              {length.plusMinus}
             </Txt>
           </View>
         )}
@@ -84,6 +85,7 @@ const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0, alignItems: 'center', pointerEvents: 'none' },
   // The padding keeps the words clear of the buttons at the side.
   half: { flex: 1, alignSelf: 'stretch', alignItems: 'center', gap: GAP.xs, paddingHorizontal: 64 },
+  above: { justifyContent: 'flex-end' },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

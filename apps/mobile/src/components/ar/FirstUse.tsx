@@ -3,30 +3,42 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import * as v from 'valibot';
 import { useText } from '../../hooks/useText';
-import { keptSlot } from '../../stores/kept-values';
+import { keptSlot, type KeptSlot } from '../../stores/kept-values';
 import { CORNER, FIXED_COLORS, GAP } from '../../theme';
 import { GlyphButton } from '../base';
 import { Tips } from './Tips';
 
-const TAUGHT = keptSlot(PHONE_VALUES, 'ar-taught', v.boolean());
+interface FirstUseProps {
+  practice: boolean;
+  begun: boolean;
+}
+
+const taughtIn = (practice: boolean): KeptSlot<boolean> =>
+  keptSlot(PHONE_VALUES, practice ? 'ar-practice-taught' : 'ar-taught', v.boolean());
 
 /** Teaches without standing in the way: it goes when it is closed, or when the first point is placed. */
-export function FirstUse({ begun }: { begun: boolean }): ReactElement | null {
+export function FirstUse({ practice, begun }: FirstUseProps): ReactElement | null {
   const t = useText();
   const [needed, setNeeded] = useState(false);
   const [closed, setClosed] = useState(false);
   if (begun && !closed) setClosed(true);
 
-  useEffect(() => void TAUGHT.read().then((taught) => setNeeded(!taught)), []);
+  useEffect(
+    () =>
+      void taughtIn(practice)
+        .read()
+        .then((taught) => setNeeded(!taught)),
+    [practice],
+  );
   useEffect(() => {
-    if (needed && closed) void TAUGHT.write(true);
-  }, [needed, closed]);
+    if (needed && closed) void taughtIn(practice).write(true);
+  }, [practice, needed, closed]);
 
   if (!needed || closed) return null;
   return (
     <View testID="ar-tips-view" style={styles.card}>
       <ScrollView contentContainerStyle={styles.tips}>
-        <Tips overPicture />
+        <Tips practice={practice} overPicture />
       </ScrollView>
       <GlyphButton
         icon="close"

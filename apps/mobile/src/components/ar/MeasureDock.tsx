@@ -105,7 +105,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: GAP.md,
+    paddingHorizontal: 6,
     borderRadius: CORNER.card,
   },
   chosen: { backgroundColor: FIXED_COLORS.white },

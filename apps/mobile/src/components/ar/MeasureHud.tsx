@@ -55,7 +55,7 @@ export function MeasureHud({ rig, phase, state, actions, onSave, onPractice }: M
           tapeChecked={outline.tapeShare !== undefined}
           onOptions={() => setPanel('options')}
         />
-        <FirstUse begun={outline.points.length > 0} />
+        <FirstUse practice={practice} begun={outline.points.length > 0} />
       </View>
       <View style={styles.bottom}>
         <SideKeys

@@ -41,7 +41,7 @@ export function OptionsPanel({ rig, snapping, onPractice, onClose }: OptionsPane
         />
       </Panel>
       <Panel title={t('ar.howTo')}>
-        <Tips />
+        <Tips practice={practice} />
       </Panel>
       {!practice && (
         <>

@@ -97,7 +97,7 @@ function Reading({ figure }: { figure: FigureText | null }): ReactElement {
 
 const useStyles = lookStyles(({ name }) => ({
   band: {
-    paddingBottom: GAP.sm,
+    paddingBottom: 6,
     backgroundColor: name === 'highVisibility' ? FIXED_COLORS.black : FIXED_COLORS.veil,
     borderBottomStartRadius: CORNER.round,
     borderBottomEndRadius: CORNER.round,
@@ -119,7 +119,6 @@ const useStyles = lookStyles(({ name }) => ({
     alignItems: 'baseline',
     justifyContent: 'center',
     columnGap: GAP.sm,
-    marginTop: -GAP.xs,
     pointerEvents: 'none',
   },
   doubt: { color: FIXED_COLORS.signal },

@@ -10,12 +10,19 @@ const TIPS = [
   { icon: 'plus-minus', text: 'ar.tipDoubt' },
 ] as const;
 
+const PRACTICE_TIPS = [{ icon: 'gesture-swipe', text: 'practice.view' }, TIPS[1], TIPS[2]] as const;
+
+interface TipsProps {
+  practice: boolean;
+  overPicture?: boolean;
+}
+
 /** The whole method, in three lines. */
-export function Tips({ overPicture }: { overPicture?: boolean }): ReactElement {
+export function Tips({ practice, overPicture }: TipsProps): ReactElement {
   const t = useText();
   return (
     <View style={styles.tips}>
-      {TIPS.map(({ icon, text }) => (
+      {(practice ? PRACTICE_TIPS : TIPS).map(({ icon, text }) => (
         <View key={text} style={styles.tip}>
           <Glyph name={icon} tone="blue" color={overPicture ? FIXED_COLORS.signal : undefined} />
           <Txt kind={overPicture ? 'caption' : 'body'} tone={overPicture ? 'white' : 'text'} style={styles.text}>

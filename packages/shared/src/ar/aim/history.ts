@@ -10,7 +10,9 @@ export interface Ray {
 /** Where the crosshair pointed in one frame, and what it met. */
 export interface AimSample extends Ray {
   t: number;
-  hits: readonly ArHit[];
+  /** As the frame gave them, and how the map has moved since. `hitsOf` gives them as they are now. */
+  reported: readonly ArHit[];
+  shifts: ArPose[];
   depth: ArHit | undefined;
   /** Whether the crosshair showed a snap. */
   snapped: boolean;
@@ -22,20 +24,34 @@ export const HISTORY_MS = 2000;
 const isDepth = (hit: ArHit): boolean => hit.kind === 'depth';
 
 export function sampleOf({ t, camera, hits }: ArFrame): AimSample {
-  return { t, origin: camera.p, direction: forwardOf(camera), hits, depth: hits.find(isDepth), snapped: false };
+  return {
+    t,
+    origin: camera.p,
+    direction: forwardOf(camera),
+    reported: hits,
+    shifts: [],
+    depth: hits.find(isDepth),
+    snapped: false,
+  };
 }
 
-/** The same sample after the tracker has moved its map by `shift`. */
-export function shiftSample(sample: AimSample, shift: ArPose): AimSample {
-  const hits = sample.hits.map((hit) => ({ ...hit, p: toWorld(shift, hit.p), normal: rotate(shift.q, hit.normal) }));
-  return {
-    t: sample.t,
-    origin: toWorld(shift, sample.origin),
-    direction: rotate(shift.q, sample.direction),
-    hits,
-    depth: hits.find(isDepth),
-    snapped: sample.snapped,
-  };
+const shiftHit = (hit: ArHit, shift: ArPose): ArHit => ({
+  kind: hit.kind,
+  p: toWorld(shift, hit.p),
+  normal: rotate(shift.q, hit.normal),
+  planeId: hit.planeId,
+});
+
+/** Brings a sample along when the tracker moves its map. Its many plane hits wait, since few are ever read again. */
+export function shiftSample(sample: AimSample, shift: ArPose): void {
+  sample.origin = toWorld(shift, sample.origin);
+  sample.direction = rotate(shift.q, sample.direction);
+  sample.depth &&= shiftHit(sample.depth, shift);
+  sample.shifts.push(shift);
+}
+
+export function hitsOf({ reported, shifts }: AimSample): readonly ArHit[] {
+  return shifts.length === 0 ? reported : reported.map((hit) => shifts.reduce(shiftHit, hit));
 }
 
 export function sampleNearest(samples: readonly AimSample[], t: number): AimSample {

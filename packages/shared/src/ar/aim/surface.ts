@@ -2,7 +2,7 @@ import type { Vec3 } from '../../ports';
 import { along, dot, normalize, rangeToPlane, subtract } from '../geometry';
 import { blend, type Doubt } from './blend';
 import { depthOn, widenDepth, type DepthReading } from './depth';
-import type { AimSample } from './history';
+import { hitsOf, type AimSample } from './history';
 import type { Aim } from './intent';
 import {
   crossingsOf,
@@ -67,7 +67,7 @@ export function surfaceOn(
   planes: readonly KnownPlane[],
   noisy: boolean,
 ): Surface | null {
-  const crossings = crossingsOf(aim, aim.seen.hits, planes);
+  const crossings = crossingsOf(aim, hitsOf(aim.seen), planes);
   const near = depthOn(samples, aim);
   const likeliest = likeliestCrossing(crossings);
   // One reading alone may be a stray.

@@ -1,8 +1,8 @@
 import type { ArFrame, ArPose } from '../../ports';
-import { distance } from '../geometry';
 import { HISTORY_MS, sampleNearest, sampleOf, shiftSample, type AimSample } from './history';
 import { CAREFUL_AIM, intendedAim, type Aim } from './intent';
 import { knowPlane, type KnownPlane } from './planes';
+import { surfaceOn } from './surface';
 import { sight, type AimProblem, type Guides, type Sighting } from './target';
 
 /** Remembers the last moments of aiming, and says what the crosshair is on. */
@@ -56,7 +56,7 @@ export function createViewfinder(handHeld: boolean): Viewfinder {
         return;
       }
       while (samples.length > 0 && frame.t - samples[0].t > HISTORY_MS) samples.shift();
-      if (shift) samples = samples.map((sample) => shiftSample(sample, shift));
+      if (shift) for (const sample of samples) shiftSample(sample, shift);
       samples.push(sampleOf(frame));
     },
 
@@ -76,8 +76,8 @@ export function createViewfinder(handHeld: boolean): Viewfinder {
       const latest = samples[samples.length - 1];
       if (!handHeld) return this.glance(guides);
       if (tapAt - latest.t > STALE_MS) return refused('starting');
-      const { hits, origin } = sampleNearest(samples, tapAt);
-      const aim = intendedAim(samples, tapAt, hits.length > 0 ? distance(hits[0].p, origin) : USUAL_RANGE);
+      const roughly = surfaceOn(steadyAim(sampleNearest(samples, tapAt)), samples, planes, handHeld);
+      const aim = intendedAim(samples, tapAt, roughly?.range ?? USUAL_RANGE);
       return aim ? sight(aim, { samples, planes, handHeld }, guides) : refused('motion');
     },
 
