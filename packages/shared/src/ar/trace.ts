@@ -41,7 +41,9 @@ const toMicrons = (_: string, value: unknown): unknown =>
 /** Keeps only what a replay needs, the frames before each tap, so that a long session takes no more memory. */
 export function createTraceRecorder(handHeld: boolean): TraceRecorder {
   const takes: Take[] = [];
-  let recent: TraceFrame[] = [];
+  const recent: TraceFrame[] = [];
+  /** Frames up to this time are in the present take already. */
+  let keptUntil = -Infinity;
   let planes: readonly ArPlane[] = [];
   let world: ArPose = { p: ORIGIN, q: NO_TURN };
   let count = 0;
@@ -65,15 +67,16 @@ export function createTraceRecorder(handHeld: boolean): TraceRecorder {
       recent.push({ type: 'frame', t, tracking, reason, camera, hits, world });
     },
     tap(downAt, releaseAt) {
-      const frames = recent.map((frame, index) => ({
+      const fresh = recent.filter(({ t }) => t > keptUntil);
+      const frames = fresh.map((frame, index) => ({
         ...frame,
         // A room of many planes gives a hit on each, and those can be worked out again from the planes.
         hits: frame.hits.filter(({ kind }, nearness) => kind !== 'planeExtended' || nearness < 3),
-        world: frame.world === recent[index - 1]?.world ? undefined : frame.world,
+        world: frame.world === fresh[index - 1]?.world ? undefined : frame.world,
         // Planes can be large, and only the last ones decide where the point goes.
-        planes: index === 0 || index === recent.length - 1 ? planes : undefined,
+        planes: index === 0 || index === fresh.length - 1 ? planes : undefined,
       }));
-      recent = [];
+      keptUntil = fresh[fresh.length - 1]?.t ?? keptUntil;
       keep([
         ...frames.filter(({ t }) => t <= downAt),
         { type: 'down', t: downAt },
@@ -83,6 +86,7 @@ export function createTraceRecorder(handHeld: boolean): TraceRecorder {
     },
     command: (command) => keep([command]),
     take(settings) {
+      keptUntil = -Infinity;
       if (takes[takes.length - 1]?.steps.length === 0) takes.pop();
       takes.push({ head: [{ type: 'take', id: `take-${++serial}`, handHeld }, ...settings], steps: [] });
     },

@@ -17,8 +17,8 @@ interface WorldLabelsProps {
 const MOST_LABELS = 8;
 const OFF_SCREEN = { x: -1000, y: -1000 };
 const BOX = 200;
-/** A point's letter stands this far above its dot. */
-const LIFT = 24;
+/** A point's letter stands this far up and to the left of its dot, clear of a crosshair that is still on it. */
+const LIFT = 25;
 
 /** Each point's letter and each segment's length, where they are in the picture. */
 export function WorldLabels({ measurer, count, segments, moving }: WorldLabelsProps): ReactElement {
@@ -56,7 +56,8 @@ function Label({ measurer, from, to, text }: LabelProps): ReactElement {
     return measurer.onLive(({ frame }) => {
       const [a, b] = [measurer.placeOf(from), to === undefined ? null : measurer.placeOf(to)];
       const at = a && frame.tracking !== 'none' && (b ? labelPlaceOn(frame, a, b) : projectPoint(frame, a));
-      const next = at ? { x: Math.round(at[0]), y: Math.round(at[1]) - (b ? 0 : LIFT) } : OFF_SCREEN;
+      const lift = b ? 0 : LIFT;
+      const next = at ? { x: Math.round(at[0]) - lift, y: Math.round(at[1]) - lift } : OFF_SCREEN;
       if (next.x !== shown.x || next.y !== shown.y) position.setValue((shown = next));
     });
   }, [measurer, from, to, position]);
