@@ -26,7 +26,7 @@ async function saveAs(page: Page, name: string) {
   await expect(shown(page, 'ar-saved-panel')).toBeVisible();
 }
 
-async function expectAfterRestart(page: Page, name: string, value: string) {
+async function expectAfterRestart(page: Page, name: string, value: string | RegExp) {
   await openApp(page, { screen: 'Measurements' });
   await shown(page, 'measurement-btn').filter({ hasText: name }).click();
   await expect(shown(page, 'measurement-value-text')).toHaveText(value);
@@ -135,10 +135,11 @@ test('four corners are judged square, or not', async ({ page }) => {
   await place(page, [-0.6, 0, 0]);
   await expect(shown(page, 'ar-remark-text')).toHaveText('Out of square.');
   await expect(reading(page)).toHaveText('0.08 m');
-  await saveAs(page, 'Frame');
-  await openApp(page, { screen: 'Measurements' });
-  await tap(page, 'measurement-btn');
+  await tap(page, 'ar-details-btn');
   await expect(shown(page, 'ar-diagonal-1-text')).toHaveText('1.58 m');
+  await tap(page, 'panel-close-btn');
+  await saveAs(page, 'Frame');
+  await expectAfterRestart(page, 'Frame', /^1\.1[23] m²$/);
 });
 
 test('a ramp that no plane knows of gives its rise, run and slope', async ({ page }) => {

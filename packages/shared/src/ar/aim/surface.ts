@@ -91,7 +91,8 @@ export function surfaceOn(
   const rounded = isInCrease(along(aim.origin, aim.direction, range), normal, planes);
   const gap = depth.range - range;
   const { share, sigma } = blend(gap, 1, [...planeDoubt(outside, stretch), covered], depthDoubt(depth, rounded));
-  return { range: range + share * gap, sigma, normal, assumed: false };
+  // In a drawn room depth is exact, so a plane has nothing to add to it.
+  return { range: range + (noisy ? share : 1) * gap, sigma, normal, assumed: false };
 }
 
 /** For a height: an imagined wall that stands on `base` and faces the camera. */
