@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import * as v from 'valibot';
 import { useText } from '../../hooks/useText';
-import { keptSlot, type KeptSlot } from '../../stores/kept-values';
+import { keptSlot } from '../../stores/kept-values';
 import { CORNER, FIXED_COLORS, GAP } from '../../theme';
 import { GlyphButton } from '../base';
 import { Tips } from './Tips';
@@ -13,7 +13,7 @@ interface FirstUseProps {
   begun: boolean;
 }
 
-const taughtIn = (practice: boolean): KeptSlot<boolean> =>
+const taughtIn = (practice: boolean) =>
   keptSlot(PHONE_VALUES, practice ? 'ar-practice-taught' : 'ar-taught', v.boolean());
 
 /** Teaches without standing in the way: it goes when it is closed, or when the first point is placed. */
