@@ -79,7 +79,7 @@ export const FoundList = memo(function FoundList({ results, onChoose, onOpen, on
         data={lines}
         getItemType={kindOf}
         renderItem={({ item }) => <View style={styles.line}>{renderLine(item)}</View>}
-        drawDistance={100}
+        drawDistance={50}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={NO_ANCHORING}

@@ -20,7 +20,7 @@ const FEW = 200;
 const EVERY_ROW = [0, RESULT_TYPES.length * IDS_PER_TYPE];
 
 const COUNT = `SELECT rowid / ${IDS_PER_TYPE} AS place, count(*) FROM words
-  WHERE words MATCH ? AND rowid BETWEEN CAST(? AS INTEGER) AND CAST(? AS INTEGER) GROUP BY place`;
+  WHERE words MATCH ? AND rowid BETWEEN CAST(? AS INTEGER) AND CAST(? AS INTEGER) GROUP BY place ORDER BY place`;
 const MATCHING = 'SELECT rowid AS id FROM words WHERE words MATCH expression AND rowid BETWEEN first AND last';
 const RANK = `WITH ask (expression, first, last, weighed) AS MATERIALIZED
   (SELECT value->>0, value->>1, value->>2, value->>3 FROM json_each(?))
@@ -51,6 +51,21 @@ export async function countMatches(
   }));
 }
 
+/** Each range costs a look-up for each tier, so neighbouring groups that have few matches between them share one. */
+function rangesOf(groups: readonly RankedGroup[]): number[][] {
+  const ranges: number[][] = [];
+  let shared = Infinity;
+  for (const { type, count } of groups) {
+    shared += count;
+    if (shared <= FEW) ranges[ranges.length - 1][1] = rangeOf(type)[1];
+    else {
+      ranges.push(rangeOf(type));
+      shared = count;
+    }
+  }
+  return ranges;
+}
+
 /** Gives each group its best `limit` matches, and puts the best group first. */
 export async function rankMatches(
   database: SearchDatabase,
@@ -60,11 +75,14 @@ export async function rankMatches(
   scope?: SearchScope,
 ): Promise<void> {
   const few = groups.reduce((total, { count }) => total + count, 0) <= FEW;
-  const ranges = few && groups.length > 1 ? [EVERY_ROW] : groups.map(({ type }) => rangeOf(type));
+  const ranges = rangesOf(groups);
   const asks = ranges.flatMap(([first, last]) =>
     tiers.map(({ expression, inBody }) => [within(expression, scope), first, last, few && inBody]),
   );
-  const rows = await database.run(RANK, [JSON.stringify(asks), String(few ? FEW : limit)]);
+  const rows = await database.run(RANK, [
+    JSON.stringify(asks),
+    String(ranges.length < groups.length ? Math.max(FEW, limit) : limit),
+  ]);
   const byType = new Map(groups.map((group) => [RESULT_TYPES.indexOf(group.type), group]));
   const seen = new Set<number>();
   rows.forEach(([ids], index) => {
