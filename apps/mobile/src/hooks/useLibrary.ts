@@ -14,8 +14,8 @@ export interface LibraryLoad {
 // Kept outside the screens, so that each one after the first has its content in its first frame.
 const useLoaded = create<Partial<Record<string, Library | 'failed'>>>(() => ({}));
 
-/** The library in the active language, or in another one. */
-export function useLibrary(other?: LanguageCode): LibraryLoad {
+/** The library in the active language, or in another one. A delay keeps its loading clear of other work. */
+export function useLibrary(other?: LanguageCode, delayMs = 0): LibraryLoad {
   const active = useLanguageCode();
   const format = useFormat();
   const language = other ?? active;
@@ -25,10 +25,11 @@ export function useLibrary(other?: LanguageCode): LibraryLoad {
 
   useEffect(() => {
     if (loaded) return;
-    void loadLibrary(language, locale)
-      .catch(() => 'failed' as const)
-      .then((result) => useLoaded.setState({ [key]: result }));
-  }, [loaded, key, language, locale]);
+    const timer = setTimeout(async () => {
+      useLoaded.setState({ [key]: await loadLibrary(language, locale).catch(() => 'failed' as const) });
+    }, delayMs);
+    return () => clearTimeout(timer);
+  }, [loaded, key, language, locale, delayMs]);
 
   const reload = (): void => useLoaded.setState({ [key]: undefined });
   if (loaded === 'failed') return { status: 'failed', reload };

@@ -1,7 +1,8 @@
 import { findTool } from '@jobsite/shared/tools';
-import { HISTORY } from '@jobsite/shared/types';
+import { HISTORY, type OpenedItem } from '@jobsite/shared/types';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useLibrary } from '../../hooks/useLibrary';
 import { useRecords } from '../../hooks/useRecords';
 import { useText } from '../../hooks/useText';
 import { LATEST_OPENED } from '../../stores/history-store';
@@ -9,6 +10,21 @@ import { goTo } from '../../stores/router';
 import { GAP, TOOL_GLYPHS } from '../../theme';
 import { Pill, Txt } from '../base';
 import { togglePinAloud } from './pinning';
+
+const LIBRARY_DELAY_MS = 1000;
+
+/** Its stored title stands in until the library has loaded, so start-up does not wait for that. */
+function EntryPill({ item: { refId, label } }: { item: OpenedItem }): ReactElement {
+  const { library } = useLibrary(undefined, LIBRARY_DELAY_MS);
+  return (
+    <Pill
+      testID={`recent-${refId}-btn`}
+      icon="book-open-variant"
+      label={library?.find(refId)?.title ?? label}
+      onPress={() => goTo({ screen: 'LibraryEntry', params: { id: refId } })}
+    />
+  );
+}
 
 export function RecentRow(): ReactElement {
   const t = useText();
@@ -28,16 +44,17 @@ export function RecentRow(): ReactElement {
       style={styles.strip}
       contentContainerStyle={styles.row}
     >
-      {records.map(({ id, kind, refId, label }) => {
-        const tool = kind === 'tool' ? findTool(refId) : undefined;
+      {records.map((item) => {
+        const tool = item.kind === 'tool' ? findTool(item.refId) : undefined;
+        if (!tool) return <EntryPill key={item.id} item={item} />;
         return (
           <Pill
-            key={id}
-            testID={`recent-${refId}-btn`}
-            icon={tool ? TOOL_GLYPHS[tool.id] : 'book-open-variant'}
-            label={tool ? t(tool.name) : label}
-            onPress={() => goTo(tool?.destination ?? { screen: 'LibraryEntry', params: { id: refId } })}
-            onLongPress={tool && (() => togglePinAloud(tool, t))}
+            key={item.id}
+            testID={`recent-${tool.id}-btn`}
+            icon={TOOL_GLYPHS[tool.id]}
+            label={t(tool.name)}
+            onPress={() => goTo(tool.destination)}
+            onLongPress={() => togglePinAloud(tool, t)}
           />
         );
       })}

@@ -1,6 +1,7 @@
 import { MEASUREMENTS, type SavedMeasurement } from '@jobsite/shared/types';
 import { useRef, useState, type ReactElement } from 'react';
 import type { View } from 'react-native';
+import { OutlineFigureList } from '../../components/ar/OutlineFigureList';
 import { ActionButton, GlyphButton, NoRecord, ScreenFrame } from '../../components/base';
 import { CalculatorOffers } from '../../components/measurements/CalculatorOffers';
 import { MeasurementCard } from '../../components/measurements/MeasurementCard';
@@ -62,6 +63,7 @@ function MeasurementPage({ measurement }: { measurement: SavedMeasurement }): Re
         onPress={() => goTo({ screen: 'Plans', params: { measurementId: id } })}
       />
       <CalculatorOffers measurement={measurement} />
+      {measurement.outline && <OutlineFigureList outline={measurement.outline} />}
       <ActionButton
         kind="outline"
         accent="red"

@@ -1,0 +1,43 @@
+import type { Page } from '@playwright/test';
+
+/** What is wrong with the layout of the screen or sheet in front, one line a fault. */
+export function layoutFaults(page: Page): Promise<string[]> {
+  return page.evaluate(() => {
+    const faults = new Set<string>();
+    const front = [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document.body;
+    const isShown = (element: Element) => element.checkVisibility() && !element.closest('[aria-hidden=true]');
+    const nameOf = (element: Element) =>
+      element.getAttribute('data-testid') ?? element.getAttribute('aria-label') ?? element.textContent!.slice(0, 40);
+
+    const controls = '[role=button], [role=radio], [role=checkbox], [role=switch], [role=tab], button, input, textarea';
+    for (const control of [...front.querySelectorAll(controls)].filter(isShown)) {
+      const { width, height } = control.getBoundingClientRect();
+      if (Math.min(width, height) < 47.5) faults.add(`under 48: ${nameOf(control)} is ${width} × ${height}`);
+    }
+
+    const texts = document.createTreeWalker(front, NodeFilter.SHOW_TEXT);
+    for (let node = texts.nextNode(); node; node = texts.nextNode()) {
+      const holder = node.parentElement!;
+      if (!node.textContent!.trim() || !isShown(holder) || holder.closest('svg, textarea, script')) continue;
+      const range = document.createRange();
+      range.selectNodeContents(node);
+      const text = range.getBoundingClientRect();
+      // A line's box may stand a little proud of its ink.
+      const slack = 0.3 * parseFloat(getComputedStyle(holder).fontSize);
+      const free = { x: true, y: true };
+      for (let box: Element | null = holder; box; box = box.parentElement) {
+        const style = getComputedStyle(box);
+        const edge = box.getBoundingClientRect();
+        // A preview of a person's own words is cut on purpose, and opens in full.
+        if (style.webkitLineClamp !== 'none' && box.getAttribute('role') !== 'heading' && box.tagName !== 'H1') break;
+        if (/auto|scroll/.test(style.overflowX)) free.x = false;
+        if (/auto|scroll/.test(style.overflowY)) free.y = false;
+        const holds = style.overflowX === 'hidden' || style.overflowY === 'hidden' || box.matches(controls);
+        const outX = free.x && (text.left < edge.left - 1 || text.right > edge.right + 1);
+        const outY = free.y && (text.top < edge.top - slack || text.bottom > edge.bottom + slack);
+        if (holds && (outX || outY)) faults.add(`clipped: ${node.textContent!.slice(0, 40)}`);
+      }
+    }
+    return [...faults];
+  });
+}

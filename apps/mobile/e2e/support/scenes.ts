@@ -1,0 +1,106 @@
+// Every screen, with something on it.
+import type { Page } from '@playwright/test';
+import { shown, type Opening } from './open-app';
+import { editorOn, fakePlanPdf, importFile, paperDrawn } from './plans';
+import { aimAt } from './practice-room';
+import { ROOM_MEASUREMENT, SLOPE_MEASUREMENT } from './sample-measurements';
+import { attachSensor } from './sensors';
+import { FAILED_RUN, HOIST_TEMPLATE, sampleReport } from './site-records';
+
+export interface Scene extends Opening {
+  before?: (page: Page) => Promise<unknown>;
+  /** Buttons to tap by testID, and anything else to do, once it is open. */
+  steps?: (string | ((page: Page) => Promise<unknown>))[];
+}
+
+const now = new Date().toISOString();
+const SHIFT = { id: 'shift', date: now.slice(0, 10), start: '22:00', end: '06:00', breakMin: 30, updatedAt: now };
+
+export const SCENE_RECORDS = {
+  measurement: [ROOM_MEASUREMENT, { ...SLOPE_MEASUREMENT, practice: true }],
+  template: [HOIST_TEMPLATE],
+  run: [FAILED_RUN],
+  report: [sampleReport({ measurementIds: ['room'], checklistRunIds: ['run'] })],
+  shift: [{ ...SHIFT, job: 'Mill Lane', note: 'Night pour' }],
+};
+
+const typing = (texts: Record<string, string>) => async (page: Page) => {
+  for (const [field, text] of Object.entries(texts)) await shown(page, `${field}-input`).fill(text);
+};
+const seeing = (testId: string) => (page: Page) => shown(page, testId).first().waitFor();
+const tilted = (screen: string, beta: number, gamma: number): Scene => ({
+  screen,
+  before: async (page) => (await attachSensor(page))(beta, gamma),
+  steps: [seeing('reading-text')],
+});
+const placing = (point: Parameters<typeof aimAt>[1]) => async (page: Page) => {
+  await aimAt(page, point);
+  await shown(page, 'ar-place-btn').click();
+};
+const importing = async (page: Page) => {
+  await importFile(page, await fakePlanPdf([{}, {}]));
+  await paperDrawn(page);
+  await editorOn(page).use('measure', [100, 100], [400, 100]);
+};
+const measuring = ['ar-practice-btn', placing('matFarLeft'), placing('matFarRight')];
+const calculator = (id: string, texts: Record<string, string>): Scene => ({
+  screen: 'Calculator',
+  params: { id },
+  steps: [typing(texts)],
+});
+
+export const SCENES: Record<string, Scene> = {
+  home: {},
+  category: { screen: 'ToolGroup', params: { group: 'calculate' } },
+  settings: { screen: 'Settings' },
+  'delete all': { screen: 'Settings', steps: ['delete-data-btn'] },
+  languages: { screen: 'LanguageChoice' },
+  'pinned tools': { screen: 'PinnedTools' },
+  'search start': { screen: 'Search' },
+  search: { screen: 'Search', steps: [typing({ search: 'M8' }), seeing('result-title-text')] },
+  'ar unsupported': { screen: 'ArMeasure', steps: [seeing('ar-practice-btn')] },
+  'ar first use': { screen: 'ArMeasure', steps: ['ar-practice-btn', seeing('ar-place-btn')] },
+  ar: { screen: 'ArMeasure', steps: measuring },
+  'ar options': { screen: 'ArMeasure', steps: ['ar-practice-btn', 'ar-options-btn'] },
+  'ar save': { screen: 'ArMeasure', steps: [...measuring, 'ar-save-btn'] },
+  measurements: { screen: 'Saved', steps: [seeing('measurement-btn')] },
+  measurement: { screen: 'MeasurementDetail', params: { id: 'room' }, steps: [seeing('measurement-value-text')] },
+  level: tilted('Level', 2, -3),
+  plumb: tilted('Plumb', 88, 0),
+  protractor: tilted('Protractor', 60, 80),
+  slope: tilted('Slope', 12, 0),
+  flashlight: { screen: 'Flashlight' },
+  noise: { screen: 'Noise' },
+  slab: calculator('slab', { length: '4', width: '3', thickness: '100', waste: '10', bagYield: '0.01' }),
+  'wire size': calculator('wireSize', { current: 'x' }),
+  timesheet: { screen: 'Timesheet', steps: [seeing('shift-btn')] },
+  shift: { screen: 'ShiftForm', params: { id: 'shift' }, steps: [seeing('shift-start-input')] },
+  calendar: { screen: 'ShiftForm', params: { id: 'shift' }, steps: ['shift-date-btn'] },
+  table: { screen: 'ReferenceTable', params: { category: 'torque' }, steps: [seeing('library-list')] },
+  card: {
+    screen: 'ReferenceTable',
+    params: { category: 'wire' },
+    steps: [
+      (page) =>
+        page
+          .getByTestId(/^entry-.*-btn$/)
+          .first()
+          .click(),
+      seeing('entry-title-text'),
+    ],
+  },
+  glossary: { screen: 'Articles', params: { kind: 'glossary' }, steps: [seeing('library-list')] },
+  guide: { screen: 'LibraryEntry', params: { id: 'pourSlab' }, steps: [seeing('entry-title-text')] },
+  favorites: { screen: 'Favorites' },
+  'no plans': { screen: 'Plans', steps: [seeing('plans-empty')] },
+  plans: { screen: 'Plans', steps: [importing, 'back-btn', seeing('plan-btn')] },
+  'plan editor': { screen: 'Plans', steps: [importing] },
+  layers: { screen: 'Plans', steps: [importing, 'layers-btn'] },
+  checklists: { screen: 'Checklists' },
+  template: { screen: 'CheckTemplate', params: { id: 'hoist' }, steps: [seeing('start-run-btn')] },
+  'template form': { screen: 'CheckTemplateForm', params: { id: 'hoist' }, steps: [seeing('template-name-input')] },
+  run: { screen: 'CheckTemplate', params: { id: 'hoist' }, steps: ['start-run-btn', seeing('complete-run-btn')] },
+  'completed run': { screen: 'CheckRun', params: { id: 'run' }, steps: [seeing('run-verdict-text')] },
+  reports: { screen: 'Reports', steps: [seeing('report-btn')] },
+  report: { screen: 'ReportForm', params: { id: 'report' }, steps: [seeing('report-title-input')] },
+};
