@@ -9,7 +9,7 @@ const languages = ['en'];
 
 /** What iOS shows when it asks for a permission, from a language's own pack. */
 function promptsIn(language) {
-  const { permission } = require(join(PACKS, `${language}/shell.json`));
+  const { permission } = require(join(PACKS, `${language}.json`));
   return {
     NSCameraUsageDescription: permission.camera,
     NSMicrophoneUsageDescription: permission.microphone,

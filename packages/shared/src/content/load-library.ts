@@ -6,6 +6,15 @@ type LoadPack = () => Promise<{ default: ContentPack }>;
 // The bundler finds a file only by its literal path, so each language has a line.
 const PACKS: { en: LoadPack } & Partial<Record<LanguageCode, LoadPack>> = {
   en: () => import('./locales/en.json'),
+  es: () => import('./locales/es.json'),
+  fr: () => import('./locales/fr.json'),
+  de: () => import('./locales/de.json'),
+  ar: () => import('./locales/ar.json'),
+  hi: () => import('./locales/hi.json'),
+  bn: () => import('./locales/bn.json'),
+  th: () => import('./locales/th.json'),
+  zh: () => import('./locales/zh.json'),
+  ja: () => import('./locales/ja.json'),
 };
 
 const libraries = new Map<string, Promise<Library>>();

@@ -1,6 +1,6 @@
 import { createInstance, type i18n } from 'i18next';
 import type { LanguageCode } from '../types';
-import { ENGLISH } from './english';
+import ENGLISH from './locales/en.json';
 
 type PluralForm = 'zero' | 'one' | 'two' | 'few' | 'many' | 'other';
 type WithoutPlural<Key> = Key extends `${infer Base}_${PluralForm}` ? Base : Key;

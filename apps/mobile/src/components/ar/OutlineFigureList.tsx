@@ -15,7 +15,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import { useText } from '../../hooks/useText';
 import { GAP } from '../../theme';
-import { ActionButton, Callout, Panel, StatusTag } from '../base';
+import { ActionButton, Callout, Panel, StateMark } from '../base';
 import { DoubtRow } from './DoubtRow';
 
 /** A long chain shows this many segments until the rest are asked for. */
@@ -71,7 +71,7 @@ export function OutlineFigureList({ outline }: { outline: Outline }): ReactEleme
 
   return (
     <View style={styles.list} testID="ar-figures-view">
-      {outline.tapeShare !== undefined && <StatusTag accent="green" text={t('arTape.checked')} />}
+      {outline.tapeShare !== undefined && <StateMark accent="green" text={t('arTape.checked')} />}
       {areaRefusal && <Callout accent="amber" text={t(`arVerdict.${areaRefusal}`)} />}
       {segments.length > 1 && (
         <Panel>
@@ -94,7 +94,7 @@ export function OutlineFigureList({ outline }: { outline: Outline }): ReactEleme
             />
           ))}
           <DoubtRow label={t('arFigure.difference')} figure={lengthText(square.difference, format)} />
-          <StatusTag accent={square.verdict === 'square' ? 'green' : 'amber'} text={t(`arVerdict.${square.verdict}`)} />
+          <StateMark accent={square.verdict === 'square' ? 'green' : 'amber'} text={t(`arVerdict.${square.verdict}`)} />
         </Panel>
       )}
       <Panel>{segments.slice(0, shown).map(renderSegment)}</Panel>

@@ -9,7 +9,7 @@ import { useText } from '../../hooks/useText';
 import { stepBack } from '../../stores/router';
 import { CORNER, FIXED_COLORS, GAP } from '../../theme';
 import { AR_COLORS, AR_WARNING } from '../../theme/ar-colors';
-import { Glyph, GlyphButton, StatusTag, Txt } from '../base';
+import { Glyph, GlyphButton, StateMark, Txt } from '../base';
 
 interface ReadoutProps {
   headline: Headline;
@@ -45,9 +45,9 @@ export function Readout({ headline, status, practice, tapeChecked, onOptions }: 
             {caption}
           </Txt>
           {practice && (
-            <StatusTag accent="amber" icon="cube-scan" text={t('measurement.practice')} testID="ar-practice-text" />
+            <StateMark accent="amber" icon="cube-scan" text={t('measurement.practice')} testID="ar-practice-text" />
           )}
-          {tapeChecked && <StatusTag accent="green" text={t('arTape.checked')} testID="ar-tape-text" />}
+          {tapeChecked && <StateMark accent="green" text={t('arTape.checked')} testID="ar-tape-text" />}
         </View>
         <GlyphButton
           icon="tune-variant"

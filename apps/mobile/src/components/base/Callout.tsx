@@ -41,7 +41,7 @@ export function Callout(props: CalloutProps & { title?: string; children?: React
 }
 
 /** A short status: always a mark and a word beside its colour. */
-export function StatusTag({ text, accent = 'blue', icon, testID }: CalloutProps): ReactElement {
+export function StateMark({ text, accent = 'blue', icon, testID }: CalloutProps): ReactElement {
   const { fill, onFill } = useLook().colors[accent];
   const styles = useStyles();
   return (

@@ -3,7 +3,7 @@ import type { CheckAnswer, SiteCheck } from '@jobsite/shared/types';
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useText } from '../../hooks/useText';
-import { ActionButton, Panel, StatusTag, TextField, Txt } from '../base';
+import { ActionButton, Panel, StateMark, TextField, Txt } from '../base';
 import { PhotoSourcePanel } from '../reports/PhotoSourcePanel';
 import { SitePhoto } from '../reports/SitePhoto';
 import { AnswerButtons, RESULT_MARKS } from './AnswerButtons';
@@ -85,7 +85,7 @@ export function ClosedCheckCard({ check, index, answer }: CheckProps): ReactElem
   return (
     <Panel testID={`check-${index + 1}-card`}>
       <CheckWording check={check} index={index} />
-      <StatusTag
+      <StateMark
         text={t(resultKey(answer.result))}
         {...(answer.result ? RESULT_MARKS[answer.result] : { accent: 'amber', icon: 'help-circle' })}
       />

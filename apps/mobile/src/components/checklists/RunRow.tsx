@@ -7,7 +7,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useText } from '../../hooks/useText';
 import { goTo } from '../../stores/router';
 import { GAP, type Accent } from '../../theme';
-import { RowLink, StatusTag } from '../base';
+import { RowLink, StateMark } from '../base';
 
 export const VERDICT_ACCENTS: Record<RunVerdict, Accent> = {
   inProgress: 'amber',
@@ -32,8 +32,8 @@ export function RunRow({ run, trailing }: { run: CheckRun; trailing?: ReactEleme
       onPress={() => goTo({ screen: 'CheckRun', params: { id: run.id } })}
     >
       <View style={styles.tags}>
-        {run.status === 'in_progress' && <StatusTag accent="amber" icon="clock" text={t('checklist.inProgress')} />}
-        {verdict !== 'inProgress' && <StatusTag accent={VERDICT_ACCENTS[verdict]} text={t(`checklist.${verdict}`)} />}
+        {run.status === 'in_progress' && <StateMark accent="amber" icon="clock" text={t('checklist.inProgress')} />}
+        {verdict !== 'inProgress' && <StateMark accent={VERDICT_ACCENTS[verdict]} text={t(`checklist.${verdict}`)} />}
       </View>
     </RowLink>
   );

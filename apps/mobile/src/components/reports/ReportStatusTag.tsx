@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useText } from '../../hooks/useText';
-import { StatusTag } from '../base';
+import { StateMark } from '../base';
 
 const MARKS = {
   unsaved: { accent: 'amber', icon: 'alert' },
@@ -10,5 +10,5 @@ const MARKS = {
 
 export function ReportStatusTag({ status }: { status: keyof typeof MARKS }): ReactElement {
   const t = useText();
-  return <StatusTag text={t(`report.${status}`)} testID="report-status-text" {...MARKS[status]} />;
+  return <StateMark text={t(`report.${status}`)} testID="report-status-text" {...MARKS[status]} />;
 }

@@ -9,7 +9,7 @@ import { useText } from '../../hooks/useText';
 import { tell } from '../../stores/messages-store';
 import { tryWriting } from '../../stores/saving';
 import { GAP } from '../../theme';
-import { ActionButton, DockKey, ScreenFrame, StatusTag, ToolDock, Txt } from '../base';
+import { ActionButton, DockKey, ScreenFrame, StateMark, ToolDock, Txt } from '../base';
 import { InstrumentFace, type SideFigure } from './InstrumentFace';
 import { SaveReadingKey } from './SaveReadingKey';
 import { TiltProblem } from './TiltProblem';
@@ -47,11 +47,11 @@ export function TiltFrame({ meter, state, hint, warns, verdict, dial, slim, figu
   };
 
   const status = calibrating ? (
-    <StatusTag icon="timer-sand" text={t('tilt.keepStill')} testID="status-text" />
+    <StateMark icon="timer-sand" text={t('tilt.keepStill')} testID="status-text" />
   ) : held ? (
-    <StatusTag icon="pause" accent="amber" text={t('tilt.held')} testID="status-text" />
+    <StateMark icon="pause" accent="amber" text={t('tilt.held')} testID="status-text" />
   ) : (
-    verdict && <StatusTag accent="green" text={t(verdict)} testID="status-text" />
+    verdict && <StateMark accent="green" text={t(verdict)} testID="status-text" />
   );
 
   const dock = (
@@ -86,7 +86,7 @@ export function TiltFrame({ meter, state, hint, warns, verdict, dial, slim, figu
           {reading && zeroed && (
             <View style={styles.zeroed}>
               <View style={styles.badge}>
-                <StatusTag icon="target" accent="amber" text={t('tilt.zeroed')} testID="zeroed-text" />
+                <StateMark icon="target" accent="amber" text={t('tilt.zeroed')} testID="zeroed-text" />
               </View>
               <ActionButton
                 kind="plain"

@@ -2,7 +2,7 @@ import { leftToRight } from '@jobsite/shared/i18n';
 import { shownLevel, type SoundLevel } from '@jobsite/shared/noise';
 import { showNumber } from '@jobsite/shared/units';
 import type { ReactElement } from 'react';
-import { Callout, DockKey, PermissionHelp, ScreenFrame, StatusTag, ToolDock, Txt } from '../../components/base';
+import { Callout, DockKey, PermissionHelp, ScreenFrame, StateMark, ToolDock, Txt } from '../../components/base';
 import { InstrumentFace } from '../../components/sensors/InstrumentFace';
 import { NoiseDial } from '../../components/sensors/NoiseDial';
 import { NoiseOffsetKey, showOffset } from '../../components/sensors/NoiseOffsetKey';
@@ -59,7 +59,7 @@ export default function NoiseScreen(): ReactElement {
             reading={write(live)}
             unit={UNIT}
             status={
-              <StatusTag
+              <StateMark
                 icon={stopped ? 'stop' : 'microphone'}
                 accent={stopped ? 'amber' : 'blue'}
                 text={t(stopped ? 'noise.stopped' : 'noise.listening')}
