@@ -5,7 +5,7 @@ const { version } = require('./package.json');
 
 const BLUE = '#003eb3';
 const PACKS = join(__dirname, '../../packages/shared/src/i18n/locales');
-const languages = ['en'];
+const languages = readdirSync(PACKS).map((file) => basename(file, '.json'));
 
 /** What iOS shows when it asks for a permission, from a language's own pack. */
 function promptsIn(language) {

@@ -19,9 +19,19 @@ export function layoutFaults(page: Page): Promise<string[]> {
     for (let node = texts.nextNode(); node; node = texts.nextNode()) {
       const holder = node.parentElement!;
       if (!node.textContent!.trim() || !isShown(holder) || holder.closest('svg, textarea, script')) continue;
-      const range = document.createRange();
-      range.selectNodeContents(node);
-      const text = range.getBoundingClientRect();
+      // Word by word: the space at the end of a wrapped line hangs outside its box, and has no ink.
+      const words = [...node.textContent!.matchAll(/\S+/g)].map(({ index, 0: word }) => {
+        const range = document.createRange();
+        range.setStart(node!, index);
+        range.setEnd(node!, index + word.length);
+        return range.getBoundingClientRect();
+      });
+      const text = {
+        left: Math.min(...words.map(({ left }) => left)),
+        right: Math.max(...words.map(({ right }) => right)),
+        top: Math.min(...words.map(({ top }) => top)),
+        bottom: Math.max(...words.map(({ bottom }) => bottom)),
+      };
       // A line's box may stand a little proud of its ink.
       const slack = 0.3 * parseFloat(getComputedStyle(holder).fontSize);
       const free = { x: true, y: true };

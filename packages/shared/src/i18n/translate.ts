@@ -17,12 +17,18 @@ export type Translate = (key: MessageKey, values?: Record<string, string | numbe
 /** One language's interface strings. */
 export type MessagePack = i18n;
 
+// The bundler finds a file only by its literal path, so each language has a line. One without a line shows English.
+const TRANSLATIONS: Partial<Record<LanguageCode, () => Promise<{ default: object }>>> = {
+};
+
+/** Loads English and this one language. */
 export async function loadMessages(language: LanguageCode): Promise<MessagePack> {
+  const translation = (await TRANSLATIONS[language]?.())?.default;
   const pack = createInstance();
   await pack.init({
     lng: language,
     fallbackLng: 'en',
-    resources: { en: { translation: ENGLISH } },
+    resources: { en: { translation: ENGLISH }, ...(translation && { [language]: { translation } }) },
     interpolation: { escapeValue: false },
     showSupportNotice: false,
   });

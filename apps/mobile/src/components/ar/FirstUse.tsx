@@ -37,7 +37,7 @@ export function FirstUse({ practice, begun }: FirstUseProps): ReactElement | nul
   if (!needed || closed) return null;
   return (
     <View testID="ar-tips-view" style={styles.card}>
-      <ScrollView contentContainerStyle={styles.tips}>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.tips}>
         <Tips practice={practice} overPicture />
       </ScrollView>
       <GlyphButton

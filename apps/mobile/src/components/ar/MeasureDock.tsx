@@ -30,7 +30,7 @@ export function MeasureDock({ measurer, state, actions, onSave }: MeasureDockPro
 
   return (
     <ToolDock>
-      <ScrollView
+      <ScrollView tabIndex={0}
         horizontal
         showsHorizontalScrollIndicator={false}
         style={styles.strip}

@@ -81,7 +81,7 @@ export function PanelLayer(props: BottomPanelProps): ReactElement {
           <GlyphButton icon="close" label={t('common.close')} testID="panel-close-btn" onPress={onClose} />
         </View>
         {scrolls ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
         ) : (
