@@ -1,4 +1,4 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, openApp, shown, test } from './support/test';
 
@@ -6,7 +6,6 @@ const germanFile = (topic: string) => join(__dirname, `../../../packages/shared/
 const german = (topic: string) => JSON.parse(readFileSync(germanFile(topic), 'utf8'));
 
 test('11: in German, the interface is translated and a German term finds its cards @acceptance', async ({ page }) => {
-  test.skip(!existsSync(germanFile('i18n')), 'The German packs are not written yet.');
   await openApp(page, { screen: 'Settings', settings: {} });
   await shown(page, 'settings-language-btn').click();
   await shown(page, 'language-de-btn').click();
